@@ -1,0 +1,12 @@
+import { z } from 'zod';
+
+import { timestampSchema } from './Passing';
+
+export const bpmSchema = z.int().min(30).max(240);
+
+export const heartRateSampleSchema = z.object({
+  timestampMs: timestampSchema,
+  bpm: bpmSchema,
+  source: z.enum(['strap', 'watch', 'simulated']),
+});
+export type HeartRateSample = z.infer<typeof heartRateSampleSchema>;
