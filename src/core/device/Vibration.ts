@@ -1,0 +1,4 @@
+export interface Vibration {
+  /** `patternMs` alternates pause and vibration durations, starting with a pause. */
+  vibrate(patternMs: number[]): void;
+}

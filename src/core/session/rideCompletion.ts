@@ -1,0 +1,31 @@
+import type { Ride } from '../../models/Ride';
+import type { CoreContext } from '../runtime';
+import { selectIncompleteRideIds, selectRide } from '../storage/rideTable';
+import { fetchRidePassings } from './rideFeed';
+import type { RideWriter } from './rideWriter';
+
+/** `incomplete`: the feed was unreachable, so the ride is kept and laps may still arrive. */
+export type RideOutcome = 'saved' | 'discarded' | 'incomplete';
+
+export async function backfillRide(
+  { services }: CoreContext,
+  writer: RideWriter,
+  ride: Ride,
+): Promise<RideOutcome> {
+  const fetched = await fetchRidePassings(ride, services);
+  return fetched ? writer.completeRide(ride.id, fetched) : 'incomplete';
+}
+
+/** A ride that fails here keeps `needsBackfill`, and is tried again at the next connection. */
+export async function backfillIncompleteRides(
+  context: CoreContext,
+  writer: RideWriter,
+): Promise<void> {
+  const { rides } = context;
+  for (const rideId of await rides.read(selectIncompleteRideIds).catch(() => [])) {
+    const ride = await rides.read((sql) => selectRide(sql, rideId)).catch(() => null);
+    if (ride) {
+      await backfillRide(context, writer, ride);
+    }
+  }
+}

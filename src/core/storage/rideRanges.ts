@@ -1,0 +1,34 @@
+import type { SqlExecutor } from '../device/Database';
+
+export interface RideRange {
+  id: string;
+  startedAt: number;
+  endedAt: number;
+}
+
+/** Remembers the ride's time range, so that neither the feed nor the watch restores it. */
+export async function insertDeletedRange(sql: SqlExecutor, rideId: string): Promise<void> {
+  await sql.execute(
+    `INSERT OR REPLACE INTO deletedRides (id, transponderId, startedAt, endedAt)
+     SELECT id, transponderId, startedAt, endedAt FROM rides WHERE id = ? AND state = 'finished'`,
+    [rideId],
+  );
+}
+
+/** Returns the ranges of the transponder's finished and deleted rides that end at or after `sinceMs`. */
+export function selectClosedRanges(
+  sql: SqlExecutor,
+  transponderId: string,
+  sinceMs: number,
+): Promise<RideRange[]> {
+  return sql.execute<RideRange>(
+    `SELECT id, startedAt, endedAt FROM rides WHERE transponderId = ? AND endedAt >= ?
+     UNION ALL
+     SELECT id, startedAt, endedAt FROM deletedRides WHERE transponderId = ? AND endedAt >= ?`,
+    [transponderId, sinceMs, transponderId, sinceMs],
+  );
+}
+
+export function isInRange({ startedAt, endedAt }: RideRange, timestampMs: number): boolean {
+  return timestampMs >= startedAt && timestampMs <= endedAt;
+}
