@@ -1,0 +1,5 @@
+import { Screen } from '../../../components/Screen';
+
+export function ScanTransponderScreen() {
+  return <Screen title="ScanTransponder" />;
+}
