@@ -1,0 +1,46 @@
+import { max } from 'd3-array';
+import { z } from 'zod';
+
+import { loadRinkConfig } from '../../src/core/rinkConfig';
+import { selectLaps } from '../../src/core/storage/lapTable';
+import { roundToTenths } from '../../src/core/timing/format';
+import type { Lap } from '../../src/models/Lap';
+import { parseOrThrow } from '../../src/models/parseOrThrow';
+import { passingSchema } from '../../src/models/Passing';
+import { laneSchema, rinkLayoutSchema } from '../../src/models/RinkLayout';
+import { transponderIdSchema } from '../../src/models/Settings';
+import { launchHeadlessApp } from '../launchHeadlessApp';
+
+const recordingSchema = z
+  .object({
+    transponderId: transponderIdSchema,
+    lane: laneSchema,
+    finishLoopId: z.string(),
+    layout: rinkLayoutSchema.default(() => loadRinkConfig().layout),
+    passings: z.array(passingSchema),
+  })
+  .refine(({ layout, finishLoopId }) => layout.loops.some((loop) => loop.id === finishLoopId), {
+    path: ['finishLoopId'],
+    message: 'Expected the ID of a loop in the layout',
+  });
+
+function formatLap({ lane: _lane, ...lap }: Lap) {
+  return {
+    ...lap,
+    avgKmh: roundToTenths(lap.avgKmh),
+    sections: lap.sections.map((section) => ({ ...section, kmh: roundToTenths(section.kmh) })),
+  };
+}
+
+/** Sends the recording through the real recorder, and reads the laps back from SQLite. */
+export async function replayRecording(input: unknown) {
+  const { layout, passings, ...settings } = parseOrThrow(recordingSchema, input, 'The recording');
+  const startMs = max(passings, (passing) => passing.timestampMs);
+  const { runtime, services } = await launchHeadlessApp({ layout, settings, startMs });
+
+  services.timingFeed.send(passings);
+  await services.clock.advance(0);
+  const result = await runtime.recorder.stop();
+  const laps = result ? await runtime.rides.read((sql) => selectLaps(sql, result.rideId)) : [];
+  return { laps: laps.map(formatLap) };
+}

@@ -1,0 +1,3 @@
+import type { AppRuntime } from '../../src/core/runtime';
+
+export async function seedSeason(_runtime: AppRuntime): Promise<void> {}
