@@ -1,7 +1,15 @@
-import { spawn, spawnSync, type StdioOptions } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
-import { existsSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, renameSync, rmSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+} from 'node:fs';
 import path from 'node:path';
 
 import { findExecutable, findKotlinCompiler, findRuntimeJars, findTestJars } from './toolchain';
@@ -16,7 +24,7 @@ type SourceSet = 'main' | 'dev' | 'test';
 /** `main` may use only the Java 8 library, which keeps out the newer calls that Android 11 lacks. */
 const JDK_RELEASES: Record<SourceSet, number> = { main: 8, dev: 17, test: 17 };
 
-export interface JavaProgram {
+interface JavaProgram {
   java: string;
   args: string[];
 }
@@ -47,7 +55,10 @@ function compileSourceSet(sourceSet: SourceSet, classpath: string[]): string[] {
     `-Xjdk-release=${JDK_RELEASES[sourceSet]}`,
     ...['-module-name', sourceSet, '-classpath', classpath.join(path.delimiter)],
   ];
-  const outputDirectory = path.join(CACHE_DIRECTORY, `${sourceSet}-${computeInputHash(sourceSet, options)}`);
+  const outputDirectory = path.join(
+    CACHE_DIRECTORY,
+    `${sourceSet}-${computeInputHash(sourceSet, options)}`,
+  );
   if (!existsSync(outputDirectory)) {
     runCompiler(sourceSet, options, outputDirectory);
   }
@@ -93,13 +104,14 @@ export function compileTestProgram(testClassNames: string[]): JavaProgram {
   }, ['org.junit.runner.JUnitCore', ...testClassNames]);
 }
 
-export function spawnProgram({ java, args }: JavaProgram, stdio: StdioOptions) {
-  return spawn(java, args, { cwd: ROOT_DIRECTORY, stdio });
+/** Starts the program with piped standard input and output. */
+export function spawnProgram({ java, args }: JavaProgram) {
+  return spawn(java, args, { cwd: ROOT_DIRECTORY, stdio: ['pipe', 'pipe', 'inherit'] });
 }
 
 /** Runs the program on this terminal, and resolves to its exit code. */
-export async function runProgram(program: JavaProgram): Promise<number> {
-  const child = spawnProgram(program, 'inherit');
+export async function runProgram({ java, args }: JavaProgram): Promise<number> {
+  const child = spawn(java, args, { cwd: ROOT_DIRECTORY, stdio: 'inherit' });
   process.once('SIGTERM', () => child.kill());
   await once(child, 'exit');
   return child.exitCode ?? 1;

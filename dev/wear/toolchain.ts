@@ -35,7 +35,8 @@ function findKotlinJar(fileName: string): string {
 
 function findLibraryJar(pattern: RegExp, description: string): string {
   const directory = process.env.WEAR_JAR_DIRECTORY ?? DEFAULT_JAR_DIRECTORY;
-  const fileName = existsSync(directory) && readdirSync(directory).find((name) => pattern.test(name));
+  const fileName =
+    existsSync(directory) && readdirSync(directory).find((name) => pattern.test(name));
   if (!fileName) {
     throw new Error(
       `${description} is not in ${directory}. ` +
