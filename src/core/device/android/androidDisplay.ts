@@ -1,0 +1,27 @@
+import type { AppStateMonitor } from '../AppStateMonitor';
+import type { Display } from '../Display';
+import NativeDisplay from '../specs/NativeDisplay';
+
+export function createAndroidDisplay(appState: AppStateMonitor): Display {
+  let isScreenKeptOn = false;
+  let isFullscreen = false;
+
+  // Both settings belong to the activity's window, which Android can replace in the background.
+  appState.subscribe((isForeground) => {
+    if (isForeground) {
+      NativeDisplay.setKeepScreenOn(isScreenKeptOn);
+      NativeDisplay.setFullscreen(isFullscreen);
+    }
+  });
+
+  return {
+    setKeepScreenOn(isEnabled) {
+      isScreenKeptOn = isEnabled;
+      NativeDisplay.setKeepScreenOn(isEnabled);
+    },
+    setFullscreen(isEnabled) {
+      isFullscreen = isEnabled;
+      NativeDisplay.setFullscreen(isEnabled);
+    },
+  };
+}
