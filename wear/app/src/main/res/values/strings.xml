@@ -59,6 +59,7 @@
     <!-- Laps -->
     <string name="no_laps_message">Lap 1 starts when you cross the finish line.</string>
     <string name="incomplete_ride_message">They appear when the rink’s timing is back.</string>
+    <string name="lap_list_description">%1$s. Best: lap %2$d, %3$s</string>
     <string name="rest">Rest</string>
     <string name="invalid_too_short">Too short</string>
     <string name="invalid_too_long">Break</string>
@@ -72,7 +73,7 @@
     <string name="missing_lap_message">Swipe right to see the updated laps.</string>
 
     <!-- Graphs -->
-    <string name="no_graphs_title">No graphs yet</string>
+    <string name="no_graphs_title">No graphs</string>
     <string name="no_graphs_message">Heart rate and speed appear as you skate.</string>
     <string name="no_graphs_ride_message">This ride has no heart rate or speed.</string>
     <string name="heart_rate_graph">Graph of heart rate over the whole ride</string>
