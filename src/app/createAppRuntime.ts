@@ -1,7 +1,10 @@
 import { createStore } from 'jotai/vanilla';
 
 import { runtimeAtom } from '../atoms/runtimeAtoms';
+import { startLapAnnouncer } from '../core/announcements/lapAnnouncer';
+import { startServiceController } from '../core/background/serviceController';
 import type { DeviceServices } from '../core/device/DeviceServices';
+import { createHeartRateMonitor } from '../core/heartRate/heartRateMonitor';
 import type { AppRuntime, CoreContext, LaunchState, SessionContext } from '../core/runtime';
 import { createDayBestTracker } from '../core/session/dayBest';
 import { createIdleMonitor } from '../core/session/idleMonitor';
@@ -10,6 +13,7 @@ import { createRecorder } from '../core/session/recorder';
 import { createRideStore } from '../core/storage/rideStore';
 import { createSettingsStore } from '../core/storage/settingsStore';
 import { createState } from '../core/util/state';
+import { createWatchSync } from '../core/watch/watchSync';
 import type { RinkConfig } from '../models/RinkConfig';
 
 function createSessionContext(core: CoreContext): SessionContext {
@@ -29,6 +33,8 @@ export function createAppRuntime(services: DeviceServices, rink: RinkConfig): Ap
   const settings = createSettingsStore(store, services, rink.layout);
   const rides = createRideStore(store, services.databases);
   const session = createSessionContext({ store, services, rink, settings, rides });
+  const heartRate = createHeartRateMonitor(session);
+  const watchSync = createWatchSync(session, heartRate);
   const launchState = createState<LaunchState>(store, { status: 'loading' });
 
   async function launch(): Promise<void> {
@@ -41,11 +47,15 @@ export function createAppRuntime(services: DeviceServices, rink: RinkConfig): Ap
       return;
     }
     await session.dayBest.refresh();
+    startLapAnnouncer(session);
+    startServiceController(session);
     session.recorder.launch();
+    heartRate.launch();
+    watchSync.launch();
     launchState.set({ status: 'ready' });
   }
 
-  const runtime = { ...session, launchState, launch };
+  const runtime = { ...session, heartRate, watchSync, launchState, launch };
   store.set(runtimeAtom, runtime);
   return runtime;
 }

@@ -1,5 +1,6 @@
 import type { RinkConfig } from '../models/RinkConfig';
 import type { DeviceServices } from './device/DeviceServices';
+import type { HeartRateMonitor } from './heartRate/heartRateMonitor';
 import type { DayBestTracker } from './session/dayBest';
 import type { IdleMonitor } from './session/idleMonitor';
 import type { LapEvents } from './session/lapEvents';
@@ -7,6 +8,7 @@ import type { Recorder } from './session/recorder';
 import type { RideStore } from './storage/rideStore';
 import type { SettingsStore } from './storage/settingsStore';
 import type { State, Store } from './util/state';
+import type { WatchSync } from './watch/watchSync';
 
 export interface CoreContext {
   store: Store;
@@ -28,6 +30,8 @@ export type LaunchState =
 
 /** Everything that lives as long as the process, and so outlives the activity and its screens. */
 export interface AppRuntime extends SessionContext {
+  heartRate: HeartRateMonitor;
+  watchSync: WatchSync;
   launchState: State<LaunchState>;
   /** Opens storage and starts the recorder. Never rejects; call it again after a failure. */
   launch(): Promise<void>;
