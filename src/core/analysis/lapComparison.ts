@@ -66,3 +66,9 @@ export function findMissedLoops({ ride, passings }: RideRecord, lap: Lap): Loop[
     .flatMap((section) => ride.layout.loops.filter((loop) => loop.id === section.fromLoopId))
     .filter((loop) => !readLoopIds.has(loop.id));
 }
+
+/** Null for an invalid lap and for the best lap itself. */
+export function computeLapDeltaMs(lap: Lap, bestLap: Lap | undefined): number | null {
+  const referenceLap = selectReferenceLap(lap, bestLap);
+  return referenceLap && computeDeltaMs(lap.durationMs, referenceLap.durationMs);
+}

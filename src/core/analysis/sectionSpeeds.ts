@@ -5,6 +5,9 @@ import type { RinkLayout, Section } from '../../models/RinkLayout';
 import { isValidLap } from '../timing/laps';
 import { computeKmh } from '../timing/sections';
 
+/** Equal speeds over different distances can differ by a floating-point rounding error. */
+const KMH_TOLERANCE = 1e-9;
+
 export type SpeedRank = 'fastest' | 'slowest';
 
 /**
@@ -14,7 +17,7 @@ export type SpeedRank = 'fastest' | 'slowest';
 export function rankSectionSpeeds(times: SectionTime[]): Map<string, SpeedRank> {
   const fastest = greatest(times, (time) => time.kmh);
   const slowest = least(times, (time) => time.kmh);
-  if (!fastest || !slowest || fastest.kmh === slowest.kmh) {
+  if (!fastest || !slowest || fastest.kmh - slowest.kmh < KMH_TOLERANCE) {
     return new Map();
   }
   return new Map([
