@@ -1,15 +1,14 @@
-export const TRANSPONDER_ID_LENGTH = 7;
+const TRANSPONDER_ID_LENGTH = 7;
 
-/** White space, hyphens, dashes, the minus sign, and the invisible characters that a paste brings. */
-const SEPARATOR_PATTERN =
-  /[\s\-\u00AD\u200B-\u200F\u2010-\u2015\u202A-\u202E\u2060\u2066-\u2069\u2212\u2E3A\u2E3B]/g;
+/** White space, dashes, the minus sign, and the invisible format characters in pasted text. */
+const SEPARATOR_PATTERN = /[\s\p{Pd}\p{Cf}\u2212]/gu;
 
 export type TransponderIdError =
   | { kind: 'empty' }
   | { kind: 'invalidCharacter'; character: string }
   | { kind: 'wrongLength'; characterCount: number };
 
-export type ParsedTransponderId =
+type ParsedTransponderId =
   { transponderId: string; error: null } | { transponderId: null; error: TransponderIdError };
 
 function findError(compactText: string): TransponderIdError | null {

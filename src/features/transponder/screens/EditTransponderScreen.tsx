@@ -1,5 +1,129 @@
-import { Screen } from '../../../components/Screen';
+import {
+  type NavigationAction,
+  type StaticScreenProps,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
+import { useSetAtom } from 'jotai';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-export function EditTransponderScreen() {
-  return <Screen title="EditTransponder" />;
+import { snackbarAtom } from '../../../atoms/snackbarAtom';
+import { ActionButton } from '../../../components/ActionButton';
+import { AppText } from '../../../components/AppText';
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { Screen, ScreenScroll } from '../../../components/Screen';
+import { useEndSessionGuard } from '../../../components/useEndSessionGuard';
+import { formatTransponderId } from '../../../core/transponder/transponderId';
+import { useRuntime } from '../../../hooks/useRuntime';
+import type { Settings } from '../../../models/Settings';
+import { spacing } from '../../../theme/spacing';
+import { ChipDrawing } from '../components/ChipDrawing';
+import { PinnedActions } from '../components/PinnedActions';
+import { TransponderIdEntry } from '../components/TransponderIdEntry';
+import { useHeightClass } from '../hooks/useHeightClass';
+import { useTransponderForm } from '../hooks/useTransponderForm';
+import type { ScanResultParams } from '../scanParams';
+
+export function EditTransponderScreen({ route }: StaticScreenProps<ScanResultParams>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { settings } = useRuntime();
+  const showSnackbar = useSetAtom(snackbarAtom);
+  const form = useTransponderForm(route.params);
+  const { heightClass, onLayout } = useHeightClass();
+  const { runOutsideSession, endSessionDialog } = useEndSessionGuard();
+  const [isUnlinkDialogVisible, setIsUnlinkDialogVisible] = useState(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const [isFinished, setIsFinished] = useState(false);
+
+  usePreventRemove(form.hasUnsavedText && !isFinished, ({ data }) => setBlockedAction(data.action));
+
+  // Going back waits for the render that lifts `usePreventRemove`.
+  useEffect(() => {
+    if (isFinished) {
+      navigation.goBack();
+    }
+  }, [isFinished, navigation]);
+
+  function applyChanges(changes: Partial<Settings>, confirmationText: string): void {
+    runOutsideSession(() => {
+      settings.update(changes);
+      showSnackbar({ text: confirmationText });
+      setIsFinished(true);
+    });
+  }
+
+  function saveId(): void {
+    form.submit((transponderId) => {
+      if (transponderId === form.linkedId) {
+        setIsFinished(true);
+      } else {
+        const id = formatTransponderId(transponderId);
+        applyChanges({ transponderId, testMode: false }, t('transponder.linked', { id }));
+      }
+    });
+  }
+
+  function unlinkTransponder(): void {
+    setIsUnlinkDialogVisible(false);
+    applyChanges({ transponderId: null }, t('transponder.unlink.done'));
+  }
+
+  return (
+    <Screen title={t('transponder.title')}>
+      <View onLayout={onLayout} style={styles.fill}>
+        <ScreenScroll>
+          {heightClass !== 'short' && (
+            <View style={styles.introduction}>
+              {heightClass === 'tall' && <ChipDrawing width={280} />}
+              <AppText variant="bodyLarge" color="onSurfaceVariant" isCentered>
+                {t(form.linkedId ? 'transponder.edit.linkedText' : 'transponder.edit.unlinkedText')}
+              </AppText>
+            </View>
+          )}
+          <TransponderIdEntry form={form} routeName="EditTransponder" onSubmit={saveId} />
+          {form.linkedId !== null && (
+            <ActionButton
+              variant="destructive"
+              icon="link-variant-off"
+              label={t('transponder.unlink.action')}
+              onPress={() => setIsUnlinkDialogVisible(true)}
+              style={styles.unlinkButton}
+            />
+          )}
+        </ScreenScroll>
+        <PinnedActions>
+          <ActionButton label={t('transponder.save')} onPress={saveId} />
+        </PinnedActions>
+      </View>
+      <ConfirmDialog
+        isVisible={isUnlinkDialogVisible}
+        isDestructive
+        title={t('transponder.unlink.title', { id: formatTransponderId(form.linkedId ?? '') })}
+        text={t('transponder.unlink.text')}
+        confirmLabel={t('transponder.unlink.confirm')}
+        onConfirm={unlinkTransponder}
+        onCancel={() => setIsUnlinkDialogVisible(false)}
+      />
+      <ConfirmDialog
+        isVisible={blockedAction !== null}
+        isDestructive
+        title={t('transponder.edit.discardTitle')}
+        text={t('transponder.edit.discardText')}
+        confirmLabel={t('transponder.edit.discardConfirm')}
+        cancelLabel={t('transponder.edit.keepEditing')}
+        onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+        onCancel={() => setBlockedAction(null)}
+      />
+      {endSessionDialog}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  introduction: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.md },
+  unlinkButton: { marginTop: 'auto' },
+});
