@@ -2,6 +2,7 @@ import type { AppRuntime } from '../../src/core/runtime';
 import type { FakeServices } from '../../test/fakes/createFakeServices';
 import type { FakeClock } from '../../test/fakes/FakeClock';
 import type { ScriptedSkater } from '../scriptedSkater';
+import type * as seed from '../seed/seedRides';
 
 /** What screenshots, browser tests and benchmarks reach through `window.lapboard`. */
 export interface PreviewHandle {
@@ -10,6 +11,7 @@ export interface PreviewHandle {
   /** In use with `?feed=scripted`, as is `skater`. */
   clock: FakeClock;
   skater: ScriptedSkater;
+  seed: typeof seed;
 }
 
 declare global {

@@ -11,8 +11,9 @@ import { createFakeClock } from '../../test/fakes/FakeClock';
 import { realClock } from '../realClock';
 import { SAMPLE_START_MS } from '../sampleData';
 import { createScriptedSkater } from '../scriptedSkater';
+import * as seed from '../seed/seedRides';
 import { seedSeason } from '../seed/seedSeason';
-import { createBrowserFileService } from './browserFiles';
+import { createBrowserFileService, createYieldingDatabases } from './browserFiles';
 import { browserKeyValueStore, loadRideDatabase, saveRideDatabaseOnCommit } from './browserStorage';
 import { readPreviewParameters } from './previewParameters';
 
@@ -37,6 +38,10 @@ const { fileSystem } = persistentState;
 const sqlJs = await initSqlJs({ locateFile: () => sqlWasmUrl });
 const fakes = createFakeServices({ ...parameters, sqlJs, clock, persistentState });
 parameters.deny.forEach((name) => fakes.permissions.answers.set(name, 'blocked'));
+if (parameters.strapBpm !== undefined && !parameters.deny.includes('bluetooth')) {
+  // The fake forgets its grants on reload, which would disconnect a paired strap.
+  fakes.permissions.grantedNames.add('bluetooth');
+}
 window.addEventListener('online', () => fakes.network.setConnected(true));
 window.addEventListener('offline', () => fakes.network.setConnected(false));
 
@@ -48,6 +53,7 @@ const timingFeeds = {
 const runtime = createAppRuntime(
   {
     ...fakes,
+    databases: createYieldingDatabases(fakes.databases),
     timingFeed: timingFeeds[parameters.feed],
     keyValueStore: isScripted ? fakes.keyValueStore : browserKeyValueStore,
     files: createBrowserFileService(fakes.files, fileSystem),
@@ -66,4 +72,4 @@ if (parameters.seed) {
 }
 
 const skater = createScriptedSkater(fakeClock, fakes.timingFeed, rink.layout);
-window.lapboard = { runtime, fakes, clock: fakeClock, skater };
+window.lapboard = { runtime, fakes, clock: fakeClock, skater, seed };

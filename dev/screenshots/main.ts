@@ -3,6 +3,7 @@ import { captureScenario } from './captureScenario';
 import { backupScenarios } from './scenarios/backup';
 import { heartRateScenarios } from './scenarios/heartRate';
 import { lapsScenarios } from './scenarios/laps';
+import { launchScenarios } from './scenarios/launch';
 import { liveScenarios } from './scenarios/live';
 import { ridesScenarios } from './scenarios/rides';
 import { settingsScenarios } from './scenarios/settings';
@@ -12,6 +13,7 @@ import { watchScenarios } from './scenarios/watch';
 const OUTPUT_DIRECTORY = 'build/screenshots';
 
 const SCENARIOS = [
+  ...launchScenarios,
   ...transponderScenarios,
   ...liveScenarios,
   ...lapsScenarios,

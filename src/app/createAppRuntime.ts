@@ -3,8 +3,10 @@ import { createStore } from 'jotai/vanilla';
 import { runtimeAtom } from '../atoms/runtimeAtoms';
 import { startLapAnnouncer } from '../core/announcements/lapAnnouncer';
 import { startServiceController } from '../core/background/serviceController';
+import { createBackupController } from '../core/backup/backupController';
 import type { DeviceServices } from '../core/device/DeviceServices';
 import { createHeartRateMonitor } from '../core/heartRate/heartRateMonitor';
+import { createAnnotationStore } from '../core/rides/annotationStore';
 import type { AppRuntime, CoreContext, LaunchState, SessionContext } from '../core/runtime';
 import { createDayBestTracker } from '../core/session/dayBest';
 import { createIdleMonitor } from '../core/session/idleMonitor';
@@ -33,6 +35,8 @@ export function createAppRuntime(services: DeviceServices, rink: RinkConfig): Ap
   const settings = createSettingsStore(store, services, rink.layout);
   const rides = createRideStore(store, services.databases);
   const session = createSessionContext({ store, services, rink, settings, rides });
+  const annotations = createAnnotationStore(session);
+  const backup = createBackupController(session);
   const heartRate = createHeartRateMonitor(session);
   const watchSync = createWatchSync(session, heartRate);
   const launchState = createState<LaunchState>(store, { status: 'loading' });
@@ -52,10 +56,11 @@ export function createAppRuntime(services: DeviceServices, rink: RinkConfig): Ap
     session.recorder.launch();
     heartRate.launch();
     watchSync.launch();
+    backup.launch();
     launchState.set({ status: 'ready' });
   }
 
-  const runtime = { ...session, heartRate, watchSync, launchState, launch };
+  const runtime = { ...session, annotations, backup, heartRate, watchSync, launchState, launch };
   store.set(runtimeAtom, runtime);
   return runtime;
 }

@@ -28,6 +28,6 @@ export const settingsAtom = createRuntimeAtom((runtime) => runtime.settings);
 export const savedRidesRevisionAtom = createRuntimeAtom(({ rides }) => rides.savedRidesRevision);
 
 export const isSaveFailingAtom = atom((get) => {
-  const { recorder, settings } = get(runtimeAtom);
-  return get(recorder.isSaveFailing.atom) || get(settings.isSaveFailing.atom);
+  const { annotations, recorder, settings } = get(runtimeAtom);
+  return [annotations, recorder, settings].some(({ isSaveFailing }) => get(isSaveFailing.atom));
 });

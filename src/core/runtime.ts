@@ -1,6 +1,8 @@
 import type { RinkConfig } from '../models/RinkConfig';
+import type { BackupController } from './backup/backupController';
 import type { DeviceServices } from './device/DeviceServices';
 import type { HeartRateMonitor } from './heartRate/heartRateMonitor';
+import type { AnnotationStore } from './rides/annotationStore';
 import type { DayBestTracker } from './session/dayBest';
 import type { IdleMonitor } from './session/idleMonitor';
 import type { LapEvents } from './session/lapEvents';
@@ -30,6 +32,8 @@ export type LaunchState =
 
 /** Everything that lives as long as the process, and so outlives the activity and its screens. */
 export interface AppRuntime extends SessionContext {
+  annotations: AnnotationStore;
+  backup: BackupController;
   heartRate: HeartRateMonitor;
   watchSync: WatchSync;
   launchState: State<LaunchState>;

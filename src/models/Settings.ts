@@ -18,6 +18,7 @@ export const settingsSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']),
   isSpeechEnabled: z.boolean(),
   isVibrationEnabled: z.boolean(),
+  lastBackupAt: z.number().nullable(),
   isFirstRunComplete: z.boolean(),
 });
 export type Settings = z.infer<typeof settingsSchema>;

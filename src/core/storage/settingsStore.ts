@@ -42,6 +42,7 @@ function createDefaultSettings(layout: RinkLayout): Settings {
     theme: 'system',
     isSpeechEnabled: false,
     isVibrationEnabled: true,
+    lastBackupAt: null,
     isFirstRunComplete: false,
   };
 }
