@@ -60,8 +60,7 @@ export async function launchHeadlessApp(options: HeadlessAppOptions = {}): Promi
   await clock.advance(0);
 
   function terminate(afterMs = 0): HeadlessAppOptions {
-    services.databases.flushRideDatabase();
-    services.databases.setFailure(() => true);
+    services.databases.terminate();
     services.keyValueStore.setFailing(true);
     return { settings: {}, layout, persistentState, startMs: skater.getRinkTimeMs() + afterMs };
   }

@@ -1,9 +1,64 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, renderApp } from '../support/renderApp';
+import { actAndSettle, openTab, pressButton, relaunchApp, renderApp } from '../support/renderApp';
+import { skateSession } from '../support/storedRides';
 
-it('opens each tab', async () => {
-  await renderApp();
-  await openTab('Laps');
-  expect(screen.getByRole('heading', { name: 'Laps' })).toBeOnTheScreen();
+describe('when storage cannot be opened', () => {
+  async function relaunchWithFailingStorage() {
+    const firstApp = await renderApp();
+    await actAndSettle(() => skateSession(firstApp, [35_200]));
+    screen.unmount();
+    return renderApp({
+      ...firstApp.terminate(),
+      prepare: ({ databases }) => databases.setFailure(() => true),
+    });
+  }
+
+  it('says that nothing is erased', async () => {
+    await relaunchWithFailingStorage();
+
+    expect(screen.getByText(/Nothing has been erased/)).toBeOnTheScreen();
+  });
+
+  it('resumes the ride after a successful retry', async () => {
+    const { services } = await relaunchWithFailingStorage();
+
+    services.databases.setFailure(null);
+    await pressButton('Try again');
+
+    expect(screen.getByTestId('last-lap')).toHaveTextContent(/35\.20/);
+  });
+});
+
+it('shows the running ride after a relaunch', async () => {
+  const app = await renderApp();
+  await actAndSettle(() => skateSession(app, [35_200]));
+
+  await relaunchApp(app, 12_300);
+
+  expect(screen.getByTestId('running-time')).toHaveTextContent('12.3');
+});
+
+it('offers a way back from an error in a screen', async () => {
+  const { runtime } = await renderApp();
+  const { layout } = runtime.rink;
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  runtime.rink.layout = { loops: [], sections: [] };
+  await actAndSettle(() => runtime.settings.update({ theme: 'dark' }));
+  consoleError.mockRestore();
+
+  runtime.rink.layout = layout;
+  await pressButton('Try again');
+
+  expect(screen.getByText('Waiting for first passing')).toBeOnTheScreen();
+});
+
+it('opens Live when the notification is pressed', async () => {
+  const { services } = await renderApp();
+  await openTab('Settings');
+  await pressButton(/About/);
+
+  await actAndSettle(services.foregroundService.pressNotification);
+
+  expect(screen.getByRole('heading', { name: 'Live' })).toBeOnTheScreen();
 });

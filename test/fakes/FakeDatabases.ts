@@ -14,6 +14,8 @@ export interface FakeDatabases extends DatabaseProvider {
   subscribeToStatements(listener: (statement: string) => void): () => void;
   /** Writes the committed content of the ride database to its file; an open transaction is lost. */
   flushRideDatabase(): void;
+  /** As at process death: keeps what is committed, and fails every later statement. */
+  terminate(): void;
 }
 
 function queryRows<Row>(connection: SqlJsDatabase, text: string, parameters?: SqlValue[]): Row[] {
@@ -61,6 +63,13 @@ export function createFakeDatabases(sqlJs: SqlJsStatic, fileSystem: FakeFileSyst
     subscribeToStatements: statements.subscribe,
     setFailure(predicate) {
       shouldFail = predicate;
+    },
+    terminate() {
+      shouldFail = () => true;
+      for (const [path, connection] of connections) {
+        fileSystem.set(path, connection.export());
+        connection.close();
+      }
     },
     flushRideDatabase() {
       const connection = connections.get(RIDE_DATABASE_PATH);

@@ -1,0 +1,23 @@
+import { screen } from '@testing-library/react-native';
+
+import { actAndSettle, renderApp } from '../../support/renderApp';
+import { skateSession } from '../../support/storedRides';
+
+/** A component that renders again passes new props objects to its children. */
+function captureHostProps() {
+  const hostElements = screen.UNSAFE_root.findAll(({ type }) => typeof type === 'string');
+  return new Map(hostElements.map((element) => [element, element.props]));
+}
+
+it('renders only the timer on a tick', async () => {
+  const app = await renderApp();
+  await actAndSettle(() => skateSession(app, [34_100, 35_200]));
+  const propsBefore = captureHostProps();
+
+  await actAndSettle(() => app.services.clock.advance(100));
+
+  const changed = [...captureHostProps()].filter(
+    ([element, props]) => propsBefore.get(element) !== props,
+  );
+  expect(changed.map(([, props]) => props.testID)).toEqual(['running-time']);
+});

@@ -1,0 +1,23 @@
+import type { HeadlessApp } from '../../dev/launchHeadlessApp';
+import { selectRideRecord } from '../../src/core/storage/rideRecords';
+import type { RideRecord } from '../../src/models/Ride';
+
+/** Reads every ride from SQLite, oldest first. */
+export function readStoredRides({ runtime }: HeadlessApp): Promise<RideRecord[]> {
+  return runtime.rides.read(async (sql) => {
+    const rows = await sql.execute<{ id: string }>('SELECT id FROM rides ORDER BY startedAt');
+    const records = await Promise.all(rows.map(({ id }) => selectRideRecord(sql, id)));
+    return records.filter((record) => record !== null);
+  });
+}
+
+/** Reads the lap durations of every ride from SQLite. */
+export async function readStoredLapDurations(app: HeadlessApp): Promise<number[][]> {
+  return (await readStoredRides(app)).map(({ laps }) => laps.map((lap) => lap.durationMs));
+}
+
+/** Crosses the finish loop, then skates the laps. */
+export async function skateSession({ skater }: HeadlessApp, lapDurationsMs: number[]) {
+  await skater.crossLoop('finish');
+  await skater.skateLaps(lapDurationsMs);
+}
