@@ -71,7 +71,7 @@ export function TransponderIdField({ form, onSubmit }: TransponderIdFieldProps) 
             onSubmitEditing={onSubmit}
             style={[styles.input, { color: colors.onSurface }]}
           />
-          {form.isValid && (
+          {form.enteredId !== null && (
             <View accessible role="img" aria-label={t('transponder.field.valid')}>
               <AppIcon name="check-circle" color="fastest" />
             </View>

@@ -62,9 +62,12 @@ const styles = StyleSheet.create({
   viewfinder: {
     alignSelf: 'center',
     aspectRatio: 1,
-    maxWidth: 320,
+    // Shrinks on a small screen with large text, so that the message below stays in view.
+    flexBasis: 160,
+    flexGrow: 1,
+    maxHeight: 320,
+    maxWidth: '100%',
     padding: spacing.sm,
-    width: '88%',
   },
   image: {
     borderRadius: CORNER_RADIUS - spacing.sm,

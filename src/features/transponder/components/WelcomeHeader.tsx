@@ -21,7 +21,12 @@ export function WelcomeHeader({ isCompact }: { isCompact: boolean }) {
           {t('common.appName')}
         </AppText>
       </View>
-      <AppText variant="bodyLarge" color="onSurfaceVariant" isCentered style={styles.tagline}>
+      <AppText
+        variant={isCompact ? 'bodyMedium' : 'bodyLarge'}
+        color="onSurfaceVariant"
+        isCentered
+        style={styles.tagline}
+      >
         {t('transponder.firstRun.tagline')}
       </AppText>
     </View>
@@ -29,11 +34,16 @@ export function WelcomeHeader({ isCompact }: { isCompact: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', gap: spacing.md, paddingBottom: spacing.lg, paddingTop: 40 },
+  header: {
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingBottom: spacing.lg,
+    paddingTop: spacing.xl,
+  },
   compactHeader: { paddingBottom: spacing.md, paddingTop: spacing.base },
   brand: { alignItems: 'center', gap: spacing.lg },
   compactBrand: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
   logo: { alignItems: 'center', justifyContent: 'center' },
   time: { position: 'absolute' },
-  tagline: { maxWidth: 296 },
+  tagline: { maxWidth: 304 },
 });

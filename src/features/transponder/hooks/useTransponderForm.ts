@@ -38,7 +38,8 @@ export function useTransponderForm(scanResult: ScanResultParams) {
     inputRef,
     text,
     linkedId,
-    isValid: error === null,
+    /** Null while `text` is not a valid ID. */
+    enteredId: transponderId,
     isScanned: draft?.isScanned ?? false,
     visibleError: isErrorVisible ? error : null,
     hasUnsavedText: !isEmpty && (error !== null || transponderId !== linkedId),

@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useSetAtom } from 'jotai';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -28,25 +28,24 @@ export function FirstRunScreen({ route }: StaticScreenProps<ScanResultParams>) {
   const form = useTransponderForm(route.params);
   const { heightClass, onLayout } = useHeightClass();
   const [isSkipDialogVisible, setIsSkipDialogVisible] = useState(false);
-  const isSavedHereRef = useRef(false);
+  const { hasUnsavedText, enteredId } = form;
 
-  // An ID that this screen did not save comes from the watch, and closes the screen unasked.
+  // An ID from the watch closes this screen. That needs explaining if another one was being entered.
   useEffect(
     () =>
-      settings.subscribe(({ transponderId }, previous) => {
-        if (transponderId && transponderId !== previous.transponderId && !isSavedHereRef.current) {
+      settings.subscribe(({ transponderId }) => {
+        if (hasUnsavedText && transponderId !== null && transponderId !== enteredId) {
           const id = formatTransponderId(transponderId);
           showSnackbar({ text: t('transponder.firstRun.linkedFromWatch', { id }) });
         }
       }),
-    [settings, showSnackbar, t],
+    [enteredId, hasUnsavedText, settings, showSnackbar, t],
   );
 
   function saveId(): void {
-    form.submit((transponderId) => {
-      isSavedHereRef.current = true;
-      settings.update({ transponderId, testMode: false, isFirstRunComplete: true });
-    });
+    form.submit((transponderId) =>
+      settings.update({ transponderId, testMode: false, isFirstRunComplete: true }),
+    );
   }
 
   function startTestMode(): void {
@@ -57,7 +56,7 @@ export function FirstRunScreen({ route }: StaticScreenProps<ScanResultParams>) {
     <ActionButton
       variant="text"
       label={t('transponder.firstRun.tryTestMode')}
-      onPress={form.hasUnsavedText ? () => setIsSkipDialogVisible(true) : startTestMode}
+      onPress={hasUnsavedText ? () => setIsSkipDialogVisible(true) : startTestMode}
     />
   );
   const privacyNote = (
