@@ -42,15 +42,12 @@ export function getLapColor(lap: Lap): ColorName {
   return isValidLap(lap) ? 'onSurface' : 'onSurfaceVariant';
 }
 
-/** The reason that the lap is invalid, that it is the best, or else its `deltaMs` to the best. */
-export function describeLapStatus(lap: Lap, deltaMs: number | null): string | null {
+/** The reason that the lap is invalid, or that it is the best. Null for any other lap. */
+export function describeLapStatus(lap: Lap): string | null {
   if (lap.invalidReason !== null) {
     return i18n.t(`common.invalidReason.${lap.invalidReason}`);
   }
-  if (lap.isBest) {
-    return i18n.t('laps.bestLap');
-  }
-  return deltaMs === null ? null : i18n.t('laps.toBest', { delta: formatDeltaWithUnit(deltaMs) });
+  return lap.isBest ? i18n.t('laps.best') : null;
 }
 
 /** Joins the parts of a screen reader's label, leaving out those that do not apply. */

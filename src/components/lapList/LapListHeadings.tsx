@@ -21,7 +21,7 @@ export function LapTotalsCard({ laps }: { laps: Lap[] }) {
         <Stat testID="lap-count" label={t('laps.list.laps')} value={String(lapCount)} />
         <Stat
           testID="lap-best"
-          label={t('laps.list.best')}
+          label={t('laps.best')}
           value={bestLapMs === null ? null : formatLapTime(bestLapMs)}
           color="bestLap"
         />

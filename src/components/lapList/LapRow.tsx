@@ -40,7 +40,7 @@ function LapStatus({ lap, deltaMs, isRest, barFraction }: LapRowData) {
       <>
         <AppIcon name="trophy" size={18} color="bestLap" />
         <AppText variant="titleMedium" color="bestLap">
-          {t('laps.list.best')}
+          {describeLapStatus(lap)}
         </AppText>
       </>
     );
@@ -48,7 +48,7 @@ function LapStatus({ lap, deltaMs, isRest, barFraction }: LapRowData) {
   if (deltaMs === null) {
     return (
       <AppText color="onSurfaceVariant" style={styles.reason}>
-        {describeLapStatus(lap, deltaMs)}
+        {describeLapStatus(lap)}
       </AppText>
     );
   }
@@ -77,7 +77,7 @@ export const LapRow = memo(function LapRowView({ onPress, ...row }: LapRowProps)
   const label = joinLabelParts([
     t('common.lap', { index: lap.index }),
     formatLapTime(lap.durationMs),
-    describeLapStatus(lap, deltaMs),
+    deltaMs === null ? describeLapStatus(lap) : formatDeltaWithUnit(deltaMs),
     isRest && t('laps.list.rest'),
     hasMeaningfulSpeed(lap) && formatSpeedWithUnit(lap.avgKmh),
   ]);
@@ -152,7 +152,7 @@ const styles = StyleSheet.create({
   },
   reason: { flexShrink: 1 },
   delta: { minWidth: 56 },
-  barTrack: { flexGrow: 1 },
+  barTrack: { flexGrow: 1, marginRight: spacing.sm },
   bar: { borderRadius: radius.full, height: 6, minWidth: 6, opacity: 0.7 },
   speed: { alignItems: 'baseline', flexDirection: 'row', gap: spacing.xs },
 });

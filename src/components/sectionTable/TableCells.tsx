@@ -9,7 +9,7 @@ import { radius, spacing } from '../../theme/spacing';
 import { useAppTheme } from '../../theme/theme';
 import { AppIcon } from '../AppIcon';
 import { Figure } from '../Figure';
-import { formatSpeedWithUnit, formatTimeWithUnit, MINUTE_MS, RANK_ICONS } from '../lapLabels';
+import { MINUTE_MS, RANK_ICONS } from '../lapLabels';
 
 export type Metric = 'time' | 'speed';
 
@@ -19,8 +19,8 @@ export const MIN_SECTION_COLUMN_WIDTH = 58;
 /** The largest font scale at which a figure fits its column. */
 export const MAX_FONT_SCALE = 1.4;
 
-export function describeSectionTime(time: SectionTime, metric: Metric): string {
-  return metric === 'time' ? formatTimeWithUnit(time.durationMs) : formatSpeedWithUnit(time.kmh);
+export function formatSectionValue(time: SectionTime, metric: Metric): string {
+  return metric === 'time' ? formatLapTime(time.durationMs) : formatSpeed(time.kmh);
 }
 
 interface FixedCellProps extends PropsWithChildren {
@@ -53,13 +53,11 @@ interface ValueCellProps {
 
 export function ValueCell({ time, metric, color, rank, isHighlighted }: ValueCellProps) {
   const { colors } = useAppTheme();
-  const value =
-    time && (metric === 'time' ? formatLapTime(time.durationMs) : formatSpeed(time.kmh));
   const isLong = metric === 'time' && time !== null && time.durationMs >= MINUTE_MS;
   return (
     <View style={[styles.section, isHighlighted && { backgroundColor: colors.primaryContainer }]}>
       <Figure
-        value={value}
+        value={time && formatSectionValue(time, metric)}
         size={isLong ? 13 : 17}
         color={rank ?? color}
         maxFontSizeMultiplier={isLong ? 1.1 : MAX_FONT_SCALE}

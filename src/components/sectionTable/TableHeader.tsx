@@ -7,8 +7,8 @@ import { spacing } from '../../theme/spacing';
 import { useAppTheme } from '../../theme/theme';
 import { AppText } from '../AppText';
 import { CapsLabel } from '../CapsLabel';
-import { joinLabelParts } from '../lapLabels';
-import { describeSectionTime, FixedCell, type Metric, SectionCell, ValueCell } from './TableCells';
+import { formatSpeedWithUnit, formatTimeWithUnit, joinLabelParts } from '../lapLabels';
+import { FixedCell, type Metric, SectionCell, ValueCell } from './TableCells';
 
 const MAX_HEADER_FONT_SCALE = 1.15;
 
@@ -19,6 +19,10 @@ export interface TableColumns {
   bestTimes: Map<string, SectionTime>;
   metric: Metric;
   scrollX: Animated.Value;
+}
+
+function describeSectionTime(time: SectionTime, metric: Metric): string {
+  return metric === 'time' ? formatTimeWithUnit(time.durationMs) : formatSpeedWithUnit(time.kmh);
 }
 
 /** Each section's name and kind, and below them its best time or speed. */
@@ -69,7 +73,7 @@ export function TableHeader({ sections, bestTimes, metric, scrollX }: TableColum
       <View style={styles.row}>
         <FixedCell scrollX={scrollX}>
           <CapsLabel color="primary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-            {t('laps.table.best')}
+            {t('laps.best')}
           </CapsLabel>
         </FixedCell>
         {sections.map(({ id }) => (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { computeSectionResults, type SectionResult } from '../../core/analysis/lapComparison';
-import { formatLapTime } from '../../core/timing/format';
+import { formatLapTime, NO_VALUE } from '../../core/timing/format';
 import { isValidLap } from '../../core/timing/laps';
 import type { Lap } from '../../models/Lap';
 import { spacing, touchTarget } from '../../theme/spacing';
@@ -12,7 +12,7 @@ import { AppIcon } from '../AppIcon';
 import { Figure } from '../Figure';
 import { describeLapStatus, getLapColor, joinLabelParts, MINUTE_MS } from '../lapLabels';
 import { Touchable } from '../Touchable';
-import { describeSectionTime, FixedCell, MAX_FONT_SCALE, ValueCell } from './TableCells';
+import { FixedCell, formatSectionValue, MAX_FONT_SCALE, ValueCell } from './TableCells';
 import type { TableColumns } from './TableHeader';
 
 interface TableRowProps extends TableColumns {
@@ -28,23 +28,27 @@ export const TableRow = memo(function TableRowView(props: TableRowProps) {
   const isValid = isValidLap(lap);
   const isSectionBest = ({ section, time }: SectionResult) => time === bestTimes.get(section.id);
 
-  function describeResult(result: SectionResult): string {
-    const { section, time, rank } = result;
-    return joinLabelParts([
-      `${section.name} ${time ? describeSectionTime(time, metric) : t('laps.table.notTimed')}`,
-      rank && t(`laps.rank.${rank}`),
-      isSectionBest(result) && t('laps.table.sectionBest'),
-    ]);
+  function describeCell(value: string, details: (string | null | false)[]): string {
+    return details.some(Boolean)
+      ? t('laps.table.cell', { value, details: joinLabelParts(details) })
+      : value;
   }
 
-  const lapLabel = joinLabelParts([
+  const label = joinLabelParts([
     t('common.lap', { index: lap.index }),
-    formatLapTime(lap.durationMs),
-    describeLapStatus(lap, null),
+    describeCell(formatLapTime(lap.durationMs), [describeLapStatus(lap)]),
+    ...results.map((result) =>
+      describeCell(result.time ? formatSectionValue(result.time, metric) : NO_VALUE, [
+        result.section.name,
+        !result.time && t('laps.table.notTimed'),
+        result.rank && t(`laps.rank.${result.rank}`),
+        isSectionBest(result) && t('laps.table.sectionBest'),
+      ]),
+    ),
   ]);
   return (
     <Touchable
-      aria-label={[lapLabel, ...results.map(describeResult)].join('. ')}
+      aria-label={label}
       onPress={() => onPress(lap)}
       style={[styles.row, { borderColor: colors.outlineVariant }]}
     >

@@ -4,7 +4,7 @@ import type { SectionRange } from './sectionRanges';
 /** The space that a speed such as `42.3` needs, with its margin, per unit of font size. */
 const LABEL_WIDTH_RATIO = 2.2;
 const LABEL_HEIGHT_RATIO = 1.15;
-const TRACK_CLEARANCE = 3;
+const TRACK_CLEARANCE = 4;
 const STEP_LENGTH = 1;
 const MAX_STEP_COUNT = 2000;
 

@@ -1,9 +1,15 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppIcon } from '../../../components/AppIcon';
 import { AppText } from '../../../components/AppText';
 import { Figure } from '../../../components/Figure';
-import { describeLapStatus, getLapColor, MINUTE_MS } from '../../../components/lapLabels';
+import {
+  describeLapStatus,
+  formatDeltaWithUnit,
+  getLapColor,
+  MINUTE_MS,
+} from '../../../components/lapLabels';
 import { TrackMap } from '../../../components/trackMap/TrackMap';
 import type { SectionResult } from '../../../core/analysis/lapComparison';
 import { formatLapTime, formatSpeed } from '../../../core/timing/format';
@@ -22,6 +28,7 @@ interface LapMapProps {
 
 /** The oval with each section's speed, around the lap's time. */
 export function LapMap({ ride, lap, deltaMs, results }: LapMapProps) {
+  const { t } = useTranslation();
   const getResult = ({ id }: Section) => results.find(({ section }) => section.id === id)!;
 
   function getSectionLabel(section: Section): string | null {
@@ -50,7 +57,9 @@ export function LapMap({ ride, lap, deltaMs, results }: LapMapProps) {
             color={lap.isBest ? 'bestLap' : 'onSurfaceVariant'}
             maxFontSizeMultiplier={1.2}
           >
-            {describeLapStatus(lap, deltaMs)}
+            {deltaMs === null
+              ? describeLapStatus(lap)
+              : t('laps.toBest', { delta: formatDeltaWithUnit(deltaMs) })}
           </AppText>
         </View>
       </View>

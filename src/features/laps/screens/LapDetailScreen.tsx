@@ -1,5 +1,8 @@
-import type { StaticScreenProps } from '@react-navigation/native';
-import { useNavigation } from '@react-navigation/native';
+import {
+  type NavigationProp,
+  type StaticScreenProps,
+  useNavigation,
+} from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components/EmptyState';
@@ -12,9 +15,12 @@ import type { RideRecord } from '../../../models/Ride';
 import { LapDetail } from '../components/LapDetail';
 import { LapMenu } from '../components/LapMenu';
 
+/** The lap is identified by its `endMs`, since a late passing can shift its index. */
+type LapDetailParams = { rideId: string; lapEndMs: number };
+
 function LapActions({ record: { ride, laps }, lap }: { record: RideRecord; lap: Lap }) {
   const { t } = useTranslation();
-  const navigation = useNavigation('LapDetail');
+  const navigation = useNavigation<NavigationProp<{ LapDetail: LapDetailParams }, 'LapDetail'>>();
   const previousLap = laps.find(({ index }) => index === lap.index - 1);
   const nextLap = laps.find(({ index }) => index === lap.index + 1);
   return (
@@ -36,10 +42,7 @@ function LapActions({ record: { ride, laps }, lap }: { record: RideRecord; lap: 
   );
 }
 
-/** The lap is identified by its `endMs`, since a late passing can shift its index. */
-export function LapDetailScreen({
-  route,
-}: StaticScreenProps<{ rideId: string; lapEndMs: number }>) {
+export function LapDetailScreen({ route }: StaticScreenProps<LapDetailParams>) {
   const { rideId, lapEndMs } = route.params;
   const { t } = useTranslation();
   const result = useRideRecord(rideId);

@@ -1,0 +1,23 @@
+import { createLapListItems } from '../../../src/components/lapList/lapListItems';
+import { createRecord } from '../../core/analysis/createRecord';
+
+function getBarFractions(lapTimesMs: number[]) {
+  return createLapListItems(createRecord(lapTimesMs).laps)
+    .flatMap((item) => (item.type === 'lap' ? [item.row.barFraction] : []))
+    .reverse();
+}
+
+it('scales the bars to the slowest lap that is not a rest lap', () => {
+  expect(getBarFractions([34_000, 35_000, 38_000, 80_000])).toEqual([null, 0.25, 1, null]);
+});
+
+it('keeps the bar of a tenth short when it is the largest delta', () => {
+  expect(getBarFractions([34_000, 34_100])).toEqual([null, 0.1]);
+});
+
+it("keeps a lap's key when a late passing shifts its index", () => {
+  const getNewestLapKey = (lapTimesMs: number[]) =>
+    createLapListItems(createRecord(lapTimesMs).laps).find((item) => item.type === 'lap')?.key;
+
+  expect(getNewestLapKey([35_000, 35_000, 36_000])).toBe(getNewestLapKey([70_000, 36_000]));
+});

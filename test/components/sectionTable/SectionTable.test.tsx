@@ -1,0 +1,99 @@
+import { screen } from '@testing-library/react-native';
+
+import { TWELVE_LOOP_LAYOUT } from '../../../dev/sampleLayouts';
+import { seedRide } from '../../../dev/seed/seedRides';
+import { createRecord, type LapTiming } from '../../core/analysis/createRecord';
+import { getLapLabels, openLap, openRidePage } from '../../features/laps/lapScreens';
+import { actAndSettle, pressControl, renderApp } from '../../support/renderApp';
+
+const TWO_LAPS = [
+  [8000, 9000, 8500, 9500],
+  [8400, 8800, 8900, 9100],
+];
+
+async function renderSectionsPage(timings: LapTiming[]) {
+  const { runtime } = await renderApp();
+  const { ride, passings } = createRecord(timings);
+  await actAndSettle(() =>
+    runtime.rides.write((transaction) => transaction.saveRide(ride, passings)),
+  );
+  await openRidePage('Sections');
+}
+
+it("lists each lap's times with its fastest, its slowest and the ride's bests", async () => {
+  await renderSectionsPage(TWO_LAPS);
+
+  expect(getLapLabels()).toEqual([
+    'Lap 2, 35.20, 8.40 (Corner 1, Fastest), 8.80 (Back straight, Best of the ride), 8.90 (Corner 2), 9.10 (Home straight, Slowest, Best of the ride)',
+    'Lap 1, 35.00 (Best), 8.00 (Corner 1, Fastest, Best of the ride), 9.00 (Back straight), 8.50 (Corner 2, Best of the ride), 9.50 (Home straight, Slowest)',
+  ]);
+});
+
+it("heads each column with the section's name, kind and best time", async () => {
+  await renderSectionsPage(TWO_LAPS);
+
+  const header = screen.getByLabelText(
+    'Best of each section, Corner 1 8.00 s, Back straight 8.80 s, Corner 2 8.50 s, Home straight 9.10 s',
+  );
+
+  expect(header).toHaveTextContent(/Corner 1CornerBack straightStraight.*8\.008\.808\.509\.10/);
+});
+
+it('switches the laps and the bests to speed', async () => {
+  await renderSectionsPage(TWO_LAPS);
+
+  await pressControl('radio', 'Speed');
+
+  expect(screen.getByLabelText(/^Lap 2,/)).toHaveTextContent(/42\.9.*40\.940\.439\.6/);
+  expect(screen.getByLabelText(/^Best of each section, Corner 1 45\.0 km\/h/)).toBeOnTheScreen();
+});
+
+it('shows the ideal lap', async () => {
+  await renderSectionsPage(TWO_LAPS);
+
+  expect(screen.getByTestId('theoretical-best')).toHaveTextContent('Ideal lap34.40');
+});
+
+it('sets the average corner speed against the average straight speed', async () => {
+  await renderSectionsPage(TWO_LAPS);
+
+  expect(screen.getByTestId('corner-speed')).toHaveTextContent('Corners42.6km/h');
+  expect(screen.getByTestId('straight-speed')).toHaveTextContent('Straights39.6km/h');
+});
+
+it('shows dashes for a section that was never timed, and for the ideal lap', async () => {
+  await renderSectionsPage([[3000, 12_000, 10_000, 10_000]]);
+
+  expect(getLapLabels()[0]).toContain('– (Corner 1, not timed)');
+  expect(screen.getByTestId('theoretical-best')).toHaveTextContent('Ideal lap–');
+});
+
+it('gives an invalid lap its reason and no section best', async () => {
+  await renderSectionsPage([...TWO_LAPS, [7000, 400_000, 9000, 9000]]);
+
+  expect(getLapLabels()[0]).toMatch(/^Lap 3, 7:05\.00 \(Break\), 7\.00 \(Corner 1, Fastest\),/);
+});
+
+it('opens a lap from its row', async () => {
+  await renderSectionsPage(TWO_LAPS);
+
+  await openLap(2);
+
+  expect(screen.getByRole('heading', { name: 'Lap 2' })).toBeOnTheScreen();
+});
+
+it('explains a ride without section times', async () => {
+  await renderSectionsPage([35_000]);
+
+  expect(screen.getByText('No section times')).toBeOnTheScreen();
+});
+
+it('renders only the newest of 200 laps with 12 sections', async () => {
+  const { runtime } = await renderApp({ layout: TWELVE_LOOP_LAYOUT });
+  await actAndSettle(() => seedRide(runtime, { lapCount: 200, sampleCount: 0 }));
+
+  await openRidePage('Sections');
+
+  expect(getLapLabels()[0]).toMatch(/^Lap 200,/);
+  expect(getLapLabels().length).toBeLessThan(30);
+});
