@@ -21,6 +21,10 @@ function findChromium(): string {
   return path;
 }
 
+export function launchChromium(): Promise<Browser> {
+  return chromium.launch({ executablePath: findChromium() });
+}
+
 export interface PreviewHost {
   url: string;
   browser: Browser;
@@ -35,14 +39,13 @@ export async function waitForLaunch(page: Page): Promise<void> {
 
 /** Builds the preview for production, and serves it with a rink that sends only what is posted. */
 export async function startPreviewHost(): Promise<PreviewHost> {
-  const executablePath = findChromium();
+  const browser = await launchChromium();
   const { build, preview } = await import('vite');
   const outDir = await mkdtemp(join(tmpdir(), 'lapboard-preview-'));
   const config = { ...(await createViteConfig('production', 'manual')), build: { outDir } };
   await build({ ...config, logLevel: 'error' });
   const server = await preview({ ...config, preview: { host: '127.0.0.1', port: 0 } });
   const url = server.resolvedUrls!.local[0]!;
-  const browser = await chromium.launch({ executablePath });
 
   return {
     url,
