@@ -1,5 +1,5 @@
 import { range } from 'd3-array';
-import { millisecondsInWeek } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInWeek } from 'date-fns/constants';
 
 import type { CoreContext } from '../../src/core/runtime';
 import { insertHeartRateSamples } from '../../src/core/storage/heartRateTable';
@@ -23,7 +23,7 @@ export function seedRide(
   { rides, rink, services }: CoreContext,
   parameters: RideParameters = {},
 ): Promise<RideRecord> {
-  const startMs = services.clock.getWallTimeMs() - millisecondsInWeek / 7;
+  const startMs = services.clock.getWallTimeMs() - millisecondsInDay;
   const generated = generateRide({ layout: rink.layout, startMs, ...parameters });
   return rides.write((transaction) => saveGeneratedRide(transaction, generated));
 }

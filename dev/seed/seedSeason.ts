@@ -42,8 +42,22 @@ const SEASON_RIDES: SeasonRide[] = [
   { daysAgo: 84, lapCount: 32, fastLapMs: 38_500, iceQuality: 3, note: 'First ice of the season.' },
 ];
 
+/** Waits for the feed's first reply, which would otherwise complete the incomplete ride at once. */
+async function completeFirstRun({ settings, services, recorder }: AppRuntime): Promise<void> {
+  if (settings.get().isFirstRunComplete) {
+    return;
+  }
+  const firstReply = new Promise((resolve) => recorder.feedStatus.subscribe(resolve));
+  settings.update(LINKED_SETTINGS);
+  if (services.timingFeed) {
+    await firstReply;
+  }
+}
+
 /** Stores a season of rides, unless the app has or had a ride of it, and completes the first run. */
-export async function seedSeason({ rides, rink, services, settings }: AppRuntime): Promise<void> {
+export async function seedSeason(runtime: AppRuntime): Promise<void> {
+  const { rides, rink, services } = runtime;
+  await completeFirstRun(runtime);
   const today = setHours(startOfDay(services.clock.getWallTimeMs()), START_HOUR);
   await rides.write(async (transaction) => {
     const seededRows = await transaction.sql.execute(
@@ -68,7 +82,4 @@ export async function seedSeason({ rides, rink, services, settings }: AppRuntime
       await saveGeneratedRide(transaction, generated);
     }
   });
-  if (!settings.get().isFirstRunComplete) {
-    settings.update(LINKED_SETTINGS);
-  }
 }

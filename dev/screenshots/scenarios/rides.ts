@@ -27,7 +27,7 @@ async function selectRides(page: Page, names: RegExp[]): Promise<void> {
 
 async function compareRides(page: Page, names: RegExp[]): Promise<void> {
   await selectRides(page, names);
-  await pressButton(page, 'Compare these rides');
+  await pressButton(page, 'Compare rides');
 }
 
 /** Keeps the scroll view around `text` at its end, in every window size. */

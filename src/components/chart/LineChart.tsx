@@ -8,7 +8,7 @@ import type { ColorName } from '../../theme/colors';
 import { useAppTheme } from '../../theme/theme';
 import { Figure } from '../Figure';
 import { ChartLine, type Series } from './ChartLine';
-import { AXIS_WIDTH, computeYDomain, createXScale, PLOT_INSET, TICK_COUNT } from './chartScales';
+import { AXIS_WIDTH, computeTicks, computeYDomain, createXScale, PLOT_INSET } from './chartScales';
 import { useLayoutWidth } from './useLayoutWidth';
 
 const TICK_LABEL_HEIGHT = 20;
@@ -39,7 +39,7 @@ export function LineChart(props: LineChartProps) {
     const range = [height - PLOT_INSET, PLOT_INSET];
     return scaleLinear(computeYDomain(values, minYSpan), isInverted ? range.reverse() : range);
   }, [seriesList, minYSpan, height, isInverted]);
-  const ticks = yScale.ticks(TICK_COUNT);
+  const ticks = computeTicks(yScale);
 
   return (
     <View aria-hidden style={{ height }}>

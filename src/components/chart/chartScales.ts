@@ -7,12 +7,19 @@ export const PLOT_INSET = 6;
 /** The width of the value axis to the left of the plot. */
 export const AXIS_WIDTH = 32;
 
-export const TICK_COUNT = 3;
+const TICK_COUNT_HINT = 3;
+const MAX_TICK_COUNT = 4;
 
 export type Scale = ScaleLinear<number, number>;
 
 export function createXScale(xDomain: [number, number], width: number): Scale {
   return scaleLinear(xDomain, [PLOT_INSET, width - PLOT_INSET]).clamp(true);
+}
+
+/** d3 takes the count as a hint, and can return more ticks than a low chart has room for. */
+export function computeTicks(scale: Scale): number[] {
+  const ticks = scale.ticks(TICK_COUNT_HINT);
+  return ticks.length > MAX_TICK_COUNT ? ticks.filter((_, index) => index % 2 === 0) : ticks;
 }
 
 /** Covers `values`, and at least `minSpan`, so that noise in a steady series stays small. */

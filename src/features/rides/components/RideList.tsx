@@ -44,7 +44,7 @@ export function RideList(props: RideListProps) {
       ListHeaderComponent={
         <>
           <SaveFailedNotice />
-          {season && <SeasonCard season={season} />}
+          {season && !selectedRideIds && <SeasonCard season={season} />}
         </>
       }
       ListHeaderComponentStyle={styles.header}
@@ -68,6 +68,6 @@ export function RideList(props: RideListProps) {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.sm, paddingHorizontal: spacing.base },
-  header: { gap: spacing.md, marginBottom: spacing.sm },
-  month: { marginBottom: spacing.sm, marginTop: spacing.md },
+  header: { gap: spacing.md },
+  month: { marginBottom: spacing.sm, marginTop: spacing.base },
 });

@@ -24,9 +24,10 @@ interface RideRowProps {
   onPress(rideId: string): void;
 }
 
+/** A screen reader joins the texts and labels of the row's parts. */
 export const RideRow = memo((props: RideRowProps) => {
   const { ride, isSeasonBest, isSelected, onPress } = props;
-  const { startedAt, bestLapMs, iceQuality, recordedBy } = ride;
+  const { startedAt, bestLapMs, iceQuality } = ride;
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const timeRange = useDateFormat().formatTimeRange(startedAt, ride.endedAt);
@@ -35,24 +36,12 @@ export const RideRow = memo((props: RideRowProps) => {
     laps: t('common.lapCount', { count: ride.lapCount }),
     kilometres: formatKilometres(ride.distanceM),
   });
-  const labelParts = [
-    format(startedAt, 'EEEE d MMMM'),
-    timeRange,
-    ride.isTest && t('rides.test'),
-    ride.needsBackfill && t('rides.incomplete'),
-    totals,
-    bestLapTime &&
-      t(`rides.list.${isSeasonBest ? 'seasonBest' : 'bestLap'}`, { time: bestLapTime }),
-    iceQuality && t('rides.ice.rating', { iceQuality }),
-    recordedBy !== 'phone' && t(`rides.recordedBy.${recordedBy}`),
-  ];
   const isSelectable = isSelected !== undefined;
 
   return (
     <Touchable
       role={isSelectable ? 'checkbox' : 'button'}
       aria-checked={isSelected}
-      aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={() => onPress(ride.id)}
       style={[styles.row, { backgroundColor: colors[isSelected ? 'primaryContainer' : 'surface'] }]}
     >
@@ -62,7 +51,7 @@ export const RideRow = memo((props: RideRowProps) => {
           color={isSelected ? 'primary' : 'outline'}
         />
       )}
-      <View style={styles.date}>
+      <View role="img" aria-label={format(startedAt, 'EEEE d MMMM')} style={styles.date}>
         <Figure value={format(startedAt, 'd')} size={26} />
         <CapsLabel maxFontSizeMultiplier={1.2}>{format(startedAt, 'EEE')}</CapsLabel>
       </View>
@@ -74,7 +63,13 @@ export const RideRow = memo((props: RideRowProps) => {
         <AppText color="onSurfaceVariant">{totals}</AppText>
       </View>
       <View style={styles.result}>
-        <View style={styles.bestLap}>
+        <View
+          role="img"
+          aria-label={t(isSeasonBest ? 'rides.list.seasonBest' : 'rides.list.bestLap', {
+            time: bestLapTime ?? t('rides.noValue'),
+          })}
+          style={styles.bestLap}
+        >
           {isSeasonBest && <AppIcon name="trophy" size={16} color="bestLap" />}
           <Figure value={bestLapTime} size={24} color={isSeasonBest ? 'bestLap' : 'onSurface'} />
         </View>

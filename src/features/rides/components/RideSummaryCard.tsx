@@ -40,7 +40,7 @@ export function RideSummaryCard({ record }: { record: RideRecord }) {
   const theoreticalBestMs = computeTheoreticalBestMs(record);
   const laneNames = [...new Set(laps.map(({ lane }) => t(`common.laneName.${lane}`)))];
   return (
-    <Card style={styles.card}>
+    <Card testID="ride-summary" style={styles.card}>
       <View style={styles.caption}>
         <AppText color="onSurfaceVariant" style={styles.captionText}>
           {[formatTimeRange(ride.startedAt, endedAt), ...laneNames].join(' · ')}

@@ -31,7 +31,6 @@ export function SeasonCard({ season }: { season: Season }) {
       </View>
       <StatRow>
         <Stat
-          testID="season-best"
           label={t('rides.bestLap')}
           value={seasonBest && formatLapTime(seasonBest.durationMs)}
           color="bestLap"

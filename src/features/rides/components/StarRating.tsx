@@ -19,10 +19,10 @@ function Star({ isFilled, size }: { isFilled: boolean; size: number }) {
   );
 }
 
-/** Decorative: the label of its row states the rating. */
 export function StarRating({ iceQuality, size }: { iceQuality: number; size: number }) {
+  const { t } = useTranslation();
   return (
-    <View style={styles.stars}>
+    <View role="img" aria-label={t('rides.ice.rating', { iceQuality })} style={styles.stars}>
       {STAR_COUNTS.map((count) => (
         <Star key={count} isFilled={count <= iceQuality} size={size} />
       ))}

@@ -42,7 +42,7 @@ interface ComparisonRowProps {
 export function ComparisonRow({ label, caption, cells, descriptions }: ComparisonRowProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const [first, second] = mapPair(descriptions, (text) => text ?? t('rides.compare.noValue'));
+  const [first, second] = mapPair(descriptions, (text) => text ?? t('rides.noValue'));
   const fullLabel = caption ? `${label}, ${caption}` : label;
   return (
     <View
