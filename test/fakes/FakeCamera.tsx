@@ -1,6 +1,6 @@
 import { useEffect, useRef, useSyncExternalStore } from 'react';
 
-import { CLEAR_SCENE, measureLabel, renderFrame } from '../../dev/bench/qr/renderFrame';
+import { CLEAR_SCENE, measureLabel, renderFrame, type Scene } from '../../dev/bench/qr/renderFrame';
 import type {
   Camera,
   CameraFailure,
@@ -15,23 +15,36 @@ import { createEmitter } from '../../src/core/util/emitter';
 const PREVIEW_REQUEST: FrameRequest = { cropFraction: 1, maxSizePx: 360 };
 const CODE_VIEW_FRACTION = 0.62;
 const MAX_UPRIGHT_MODULE_PX = 4;
+const MIN_MODULE_PX = 2;
 const CANVAS_STYLE = { position: 'absolute', width: '100%', height: '100%' } as const;
 
-function renderView(qrText: string | null, { cropFraction, maxSizePx }: FrameRequest): CameraFrame {
-  const labelSize = qrText ? measureLabel(qrText, CLEAR_SCENE.errorCorrectionLevel) : 1;
+/** Generating a frame is slow in Jest, so all cameras of a process share their frames. */
+const frameCache = new Map<string, CameraFrame>();
+
+function renderView(payload: string | null, request: FrameRequest): CameraFrame {
+  const { cropFraction, maxSizePx } = request;
+  const scene: Scene = { ...CLEAR_SCENE, payload, errorCorrectionLevel: 'L' };
+  const labelSize = payload ? measureLabel(payload, scene.errorCorrectionLevel) : 1;
   const modulePx = (CODE_VIEW_FRACTION * maxSizePx) / labelSize;
   // A dense code is held closer and straight, as a person would hold it.
+  const closeModulePx = Math.max(MIN_MODULE_PX, Math.floor(maxSizePx / labelSize));
   const pose =
     modulePx > MAX_UPRIGHT_MODULE_PX
       ? { modulePx: modulePx / cropFraction, rotationRad: -0.08 }
-      : { modulePx: Math.floor(maxSizePx / labelSize) / cropFraction, blurPx: 0 };
-  return renderFrame({ ...CLEAR_SCENE, ...pose, payload: qrText }, maxSizePx);
+      : { modulePx: closeModulePx / cropFraction, blurPx: 0 };
+  return renderFrame({ ...scene, ...pose }, maxSizePx);
+}
+
+function getFrame(payload: string | null, request: FrameRequest): CameraFrame {
+  const key = JSON.stringify([payload, request]);
+  const frame = frameCache.get(key) ?? renderView(payload, request);
+  frameCache.set(key, frame);
+  return frame;
 }
 
 /** Sees a printed QR code with the payload `qrText`, or no code when that is null. */
 export function createFakeCamera(options: { qrText: string | null }) {
   const changes = createEmitter();
-  const frameCache = new Map<string, CameraFrame>();
   const state = {
     isRunning: false,
     isTorchOn: false,
@@ -41,13 +54,6 @@ export function createFakeCamera(options: { qrText: string | null }) {
   };
   let { qrText } = options;
   let status: 'streaming' | 'stalled' | CameraFailure = 'streaming';
-
-  function getFrame(payload: string | null, request: FrameRequest): CameraFrame {
-    const key = JSON.stringify([payload, request]);
-    const frame = frameCache.get(key) ?? renderView(payload, request);
-    frameCache.set(key, frame);
-    return frame;
-  }
 
   function createStream(): CameraStream {
     return {

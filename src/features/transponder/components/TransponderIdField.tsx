@@ -47,6 +47,10 @@ export function TransponderIdField({ form, onSubmit }: TransponderIdFieldProps) 
         </AppText>
         <View style={styles.inputRow}>
           <TextInput
+            // On return from the scanner, Android ignores focus() while the screen is still detached.
+            // A remounted input with autoFocus takes focus when the screen is attached.
+            key={form.focusRequestCount}
+            autoFocus={form.focusRequestCount > 0}
             ref={inputRef}
             aria-label={t('transponder.field.label')}
             value={form.text}

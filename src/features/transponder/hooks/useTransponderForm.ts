@@ -13,12 +13,13 @@ interface Draft {
 
 export type TransponderForm = ReturnType<typeof useTransponderForm>;
 
-/** The state of the ID field. Until it is edited it follows the linked ID, which the watch can change. */
+/** The ID field's state. Until it is edited it follows the linked ID, which the watch can change. */
 export function useTransponderForm(scanResult: ScanResultParams) {
   const { transponderId: linkedId } = useAtomValue(settingsAtom);
   const inputRef = useRef<TextInput>(null);
   const [draft, setDraft] = useState<Draft | null>(null);
   const [isErrorVisible, setIsErrorVisible] = useState(false);
+  const [focusRequestCount, setFocusRequestCount] = useState(0);
 
   const text = draft?.text ?? formatTransponderId(linkedId ?? '');
   const { transponderId, error } = parseTransponderId(text);
@@ -28,14 +29,13 @@ export function useTransponderForm(scanResult: ScanResultParams) {
     if (scanResult?.scanOutcome === 'scanned') {
       setDraft({ text: formatTransponderId(scanResult.transponderId), isScanned: true });
     } else if (scanResult?.scanOutcome === 'typeInstead') {
-      // The field cannot take focus until its screen is attached again.
-      const frameId = requestAnimationFrame(() => inputRef.current?.focus());
-      return () => cancelAnimationFrame(frameId);
+      setFocusRequestCount((count) => count + 1);
     }
   }, [scanResult]);
 
   return {
     inputRef,
+    focusRequestCount,
     text,
     linkedId,
     /** Null while `text` is not a valid ID. */

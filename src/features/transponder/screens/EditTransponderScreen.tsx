@@ -17,7 +17,6 @@ import { Screen, ScreenScroll } from '../../../components/Screen';
 import { useEndSessionGuard } from '../../../components/useEndSessionGuard';
 import { formatTransponderId } from '../../../core/transponder/transponderId';
 import { useRuntime } from '../../../hooks/useRuntime';
-import type { Settings } from '../../../models/Settings';
 import { spacing } from '../../../theme/spacing';
 import { ChipDrawing } from '../components/ChipDrawing';
 import { PinnedActions } from '../components/PinnedActions';
@@ -47,28 +46,26 @@ export function EditTransponderScreen({ route }: StaticScreenProps<ScanResultPar
     }
   }, [isFinished, navigation]);
 
-  function applyChanges(changes: Partial<Settings>, confirmationText: string): void {
-    runOutsideSession(() => {
-      settings.update(changes);
-      showSnackbar({ text: confirmationText });
-      setIsFinished(true);
-    });
-  }
-
   function saveId(): void {
     form.submit((transponderId) => {
       if (transponderId === form.linkedId) {
         setIsFinished(true);
-      } else {
-        const id = formatTransponderId(transponderId);
-        applyChanges({ transponderId, testMode: false }, t('transponder.linked', { id }));
+        return;
       }
+      runOutsideSession(() => {
+        settings.update({ transponderId, testMode: false });
+        setIsFinished(true);
+      });
     });
   }
 
   function unlinkTransponder(): void {
     setIsUnlinkDialogVisible(false);
-    applyChanges({ transponderId: null }, t('transponder.unlink.done'));
+    runOutsideSession(() => {
+      settings.update({ transponderId: null });
+      showSnackbar({ text: t('transponder.unlink.done') });
+      setIsFinished(true);
+    });
   }
 
   return (
