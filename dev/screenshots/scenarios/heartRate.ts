@@ -57,11 +57,6 @@ async function findStraps(page: Page): Promise<void> {
   await openStrapScreen(page);
 }
 
-async function showSettingsGroup(page: Page): Promise<void> {
-  await openTab(page, 'Settings');
-  await page.getByRole('switch', { name: /Vibrate/ }).scrollIntoViewIfNeeded();
-}
-
 /** Runs `steps` in order, as a scenario's `prepare`. */
 function chainSteps(...steps: ((page: Page) => Promise<unknown>)[]) {
   return async (page: Page) => {
@@ -71,6 +66,7 @@ function chainSteps(...steps: ((page: Page) => Promise<unknown>)[]) {
   };
 }
 
+const openSettings = (page: Page) => openTab(page, 'Settings');
 const skateLaps = (page: Page) => skateSession(page, LAP_DURATIONS_MS);
 const waitForTimeouts = (page: Page) => advanceClock(page, 20_000);
 const turnBluetoothOff = (page: Page) => setBluetoothState(page, 'off');
@@ -146,9 +142,9 @@ const settingsScenarios: Scenario[] = [
     name: 'heart-rate-settings-strap',
     query: STRAP_IN_RANGE,
     settings: { ...LINKED_SETTINGS, isSpeechEnabled: true },
-    prepare: chainSteps(connectStrap, showSettingsGroup),
+    prepare: chainSteps(connectStrap, openSettings),
   },
-  { name: 'heart-rate-settings-watch', settings: WATCH_SETTINGS, prepare: showSettingsGroup },
+  { name: 'heart-rate-settings-watch', settings: WATCH_SETTINGS, prepare: openSettings },
   {
     name: 'speech-no-voice',
     async prepare(page) {

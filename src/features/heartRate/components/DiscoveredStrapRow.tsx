@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import type { IconName } from '../../../components/AppIcon';
 import { ListRow } from '../../../components/ListRow';
 import type { DiscoveredStrap, SignalLevel } from '../../../core/heartRate/discoveredStraps';
+import type { PairingStep } from '../../../core/heartRate/strapPairing';
 
 const SIGNAL_ICONS: Record<SignalLevel, IconName> = {
   strong: 'signal-cellular-3',
@@ -13,19 +14,22 @@ const SIGNAL_ICONS: Record<SignalLevel, IconName> = {
 
 interface DiscoveredStrapRowProps {
   strap: DiscoveredStrap;
-  isConnecting: boolean;
+  step: PairingStep;
   onPress(): void;
 }
 
-export function DiscoveredStrapRow({ strap, isConnecting, onPress }: DiscoveredStrapRowProps) {
+export function DiscoveredStrapRow({ strap, step, onPress }: DiscoveredStrapRowProps) {
   const { t } = useTranslation();
-  const { name, signalLevel } = strap;
+  const { deviceId, name, signalLevel } = strap;
+  // The row repeats the heading's status, which a long list scrolls out of view.
+  const status = 'strap' in step && step.strap.deviceId === deviceId ? step.status : null;
+  const isConnecting = status === 'connecting';
   return (
     <ListRow
       icon={SIGNAL_ICONS[signalLevel]}
       iconColor="primary"
       title={name ?? t('heartRate.unnamedStrap')}
-      description={t(`heartRate.signal.${signalLevel}`)}
+      description={t(status ? `heartRate.rowStatus.${status}` : `heartRate.signal.${signalLevel}`)}
       trailing={isConnecting ? <ActivityIndicator aria-hidden size={24} /> : undefined}
       onPress={isConnecting ? undefined : onPress}
     />

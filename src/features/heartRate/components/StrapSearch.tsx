@@ -51,18 +51,16 @@ function SearchResults({ step, straps }: { step: PairingStep; straps: Discovered
           <DiscoveredStrapRow
             key={strap.deviceId}
             strap={strap}
-            isConnecting={step.status === 'connecting' && step.strap.deviceId === strap.deviceId}
+            step={step}
             onPress={() => pairing.pairStrap(strap)}
           />
         ))}
       </ListGroup>
       {step.status === 'scanning' ? (
-        <ActionButton
-          variant="text"
-          isBusy
-          label={t('heartRate.search.scanning')}
-          onPress={pairing.startScan}
-        />
+        <View style={styles.progress}>
+          <ActivityIndicator aria-hidden size={18} />
+          <AppText color="onSurfaceVariant">{t('heartRate.search.scanning')}</AppText>
+        </View>
       ) : (
         <ActionButton
           variant="tonal"
@@ -110,5 +108,12 @@ export function StrapSearch() {
 }
 
 const styles = StyleSheet.create({
+  progress: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.md,
+    justifyContent: 'center',
+    paddingVertical: spacing.base,
+  },
   heading: { gap: spacing.xs, marginTop: spacing.sm },
 });
