@@ -1,7 +1,7 @@
 import { extent, greatest } from 'd3-array';
 
 import type { HeartRateSample } from '../../models/HeartRateSample';
-import type { Ride } from '../../models/Ride';
+import type { Ride, RideRecord } from '../../models/Ride';
 import { insertHeartRateSamples, selectHeartRateSamples } from '../storage/heartRateTable';
 import { isInRange, type RideRange } from '../storage/rideRanges';
 import type { RideTransaction } from '../storage/rideTransaction';
@@ -13,6 +13,9 @@ import { findDeletedRanges, findMatchingRides, type MatchingRide } from './rideM
 
 /** Returns the phone ride that takes what the watch recorded at `timestampMs`, if any does. */
 type FindOwner = (timestampMs: number) => MatchingRide | undefined;
+
+/** `provisional`: part of the watch ride is in a phone ride that may still be discarded. */
+type MergeOutcome = 'final' | 'provisional';
 
 function getTimestampMs(item: { timestampMs: number }): number {
   return item.timestampMs;
@@ -86,12 +89,17 @@ function extendPhoneRide(ride: Ride, timestampsMs: number[]): Ride {
   };
 }
 
+/** The recorder discards a ride that has no laps once the feed has completed it. */
+function canBeDiscarded({ ride, laps }: RideRecord): boolean {
+  return laps.length === 0 && (ride.state === 'active' || ride.needsBackfill);
+}
+
 async function distributeWatchRide(
   transaction: RideTransaction,
   watchRide: WatchRide,
   rides: MatchingRide[],
   findOwner: FindOwner,
-): Promise<void> {
+): Promise<MergeOutcome> {
   const { sql } = transaction;
   const storedPassings = rides.flatMap(({ record }) => record.passings);
   const storedSamples: HeartRateSample[][] = [];
@@ -99,6 +107,7 @@ async function distributeWatchRide(
     storedSamples.push(await selectHeartRateSamples(sql, id));
   }
 
+  const savedRecords: RideRecord[] = [];
   for (const owner of rides) {
     const isOwned = (timestampMs: number) => findOwner(timestampMs) === owner;
     const passings = watchRide.passings.filter(({ timestampMs }) => isOwned(timestampMs));
@@ -111,33 +120,36 @@ async function distributeWatchRide(
     const timestampsMs = [...passings, ...samples].map(getTimestampMs).concat(boundsMs);
     const newPassings = selectNewPassings(storedPassings, passings, ride.layout);
     const newSamples = selectNewSamples(storedSamples.flat(), samples);
-    await transaction.saveRide(
+    const record = await transaction.saveRide(
       extendPhoneRide(ride, timestampsMs),
       mergePassings(owner.record.passings, newPassings, ride.layout),
     );
     await insertHeartRateSamples(sql, ride.id, labelSamples(newSamples, watchRide));
+    savedRecords.push(record);
   }
+  return savedRecords.some(canBeDiscarded) ? 'provisional' : 'final';
 }
 
 /** Stores a watch ride as a ride of its own, or in the phone's rides that match it. Idempotent. */
 export async function mergeWatchRide(
   transaction: RideTransaction,
   receivedRide: WatchRide,
-): Promise<void> {
+): Promise<MergeOutcome> {
   const watchRide = normaliseWatchRide(receivedRide);
   const rides = await findMatchingRides(transaction, watchRide);
   const deletedRanges = await findDeletedRanges(transaction.sql, watchRide);
 
   if (isMostlyDeleted(watchRide, deletedRanges)) {
     // Nothing is restored, but a remaining ride still gains what lies within its own range.
-    await distributeWatchRide(transaction, watchRide, rides, (timestampMs) =>
+    return distributeWatchRide(transaction, watchRide, rides, (timestampMs) =>
       rides.find((ride) => isInRange(ride, timestampMs)),
     );
-  } else if (rides.length === 0) {
-    await insertWatchRide(transaction, watchRide);
-  } else {
-    await distributeWatchRide(transaction, watchRide, rides, (timestampMs) =>
-      isInAnyRange(deletedRanges, timestampMs) ? undefined : findPrecedingRide(rides, timestampMs),
-    );
   }
+  if (rides.length === 0) {
+    await insertWatchRide(transaction, watchRide);
+    return 'final';
+  }
+  return distributeWatchRide(transaction, watchRide, rides, (timestampMs) =>
+    isInAnyRange(deletedRanges, timestampMs) ? undefined : findPrecedingRide(rides, timestampMs),
+  );
 }

@@ -58,8 +58,10 @@ export function createWatchSync(context: SessionContext, heartRate: HeartRateMon
     if (payload.type === 'rejected') {
       await record.save({ rejectionReason: payload.reason });
     } else if (payload.type === 'ride') {
-      await rides.write((transaction) => mergeWatchRide(transaction, payload.ride));
-      sendMessage({ type: 'rideAck', rideId: payload.ride.id, revision: payload.revision });
+      const outcome = await rides.write((transaction) => mergeWatchRide(transaction, payload.ride));
+      if (outcome === 'final') {
+        sendMessage({ type: 'rideAck', rideId: payload.ride.id, revision: payload.revision });
+      }
       await record.save({ lastSyncAt: clock.getWallTimeMs() });
     } else if (payload.type === 'settings') {
       const { type, ...watchSettings } = payload;
