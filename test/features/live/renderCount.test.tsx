@@ -21,3 +21,13 @@ it('renders only the timer on a tick', async () => {
   );
   expect(changed.map(([, props]) => props.testID)).toEqual(['running-time']);
 });
+
+it('does not tick in the background', async () => {
+  const app = await renderApp();
+  await actAndSettle(() => skateSession(app, []));
+  await actAndSettle(() => app.services.appState.setForeground(false));
+
+  await actAndSettle(() => app.services.clock.advance(3400));
+
+  expect(screen.getByTestId('running-time')).toHaveTextContent('0.0');
+});

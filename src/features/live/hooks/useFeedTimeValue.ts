@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
+import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useRuntime } from '../../../hooks/useRuntime';
 
 /** Half of the displayed resolution, so that the running timer skips no tenth. */
@@ -12,17 +12,17 @@ const TICK_MS = 50;
  */
 export function useFeedTimeValue<Value>(compute: (feedTimeMs: number) => Value): Value {
   const { getFeedTimeMs } = useRuntime().recorder;
-  const isFocused = useIsFocused();
+  const isActive = useIsScreenActive();
   const value = compute(getFeedTimeMs());
   const [, setRenderedValue] = useState(value);
 
   useEffect(() => {
-    if (!isFocused) {
+    if (!isActive) {
       return undefined;
     }
     const interval = setInterval(() => setRenderedValue(compute(getFeedTimeMs())), TICK_MS);
     return () => clearInterval(interval);
-  }, [compute, getFeedTimeMs, isFocused]);
+  }, [compute, getFeedTimeMs, isActive]);
 
   return value;
 }
