@@ -28,6 +28,18 @@ export function WatchStatusCard({ presence, hasProblem }: WatchStatusCardProps) 
   const { t } = useTranslation();
   const when = useLastSyncText();
   const isPaired = presence === 'nearby' || presence === 'outOfRange';
+
+  function describeStatus(): string | null {
+    if (presence === null || hasProblem) {
+      return null;
+    }
+    if (!isPaired) {
+      return t(`watch.advice.${presence}`);
+    }
+    return when ? t('watch.synced', { when }) : t('watch.notSynced');
+  }
+
+  const description = describeStatus();
   return (
     <Card style={styles.card}>
       <WatchIllustration
@@ -37,16 +49,11 @@ export function WatchStatusCard({ presence, hasProblem }: WatchStatusCardProps) 
       />
       <View aria-live="polite" style={styles.text}>
         <AppText variant="titleLarge" isCentered>
-          {t(`watch.presence.${presence ?? 'checking'}`)}
+          {t(hasProblem ? 'watch.unfinished' : `watch.presence.${presence ?? 'checking'}`)}
         </AppText>
-        {isPaired && (
+        {description !== null && (
           <AppText variant="bodyLarge" color="onSurfaceVariant" isCentered>
-            {when ? t('watch.synced', { when }) : t('watch.notSynced')}
-          </AppText>
-        )}
-        {(presence === 'none' || presence === 'appMissing') && (
-          <AppText variant="bodyLarge" color="onSurfaceVariant" isCentered>
-            {t(`watch.advice.${presence}`)}
+            {description}
           </AppText>
         )}
       </View>
