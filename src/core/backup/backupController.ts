@@ -23,10 +23,11 @@ export interface RunningState {
   status: 'running';
   operation: BackupOperation;
   step: BackupStep;
+  /** `totalCount` is above 0. */
   progress?: { completedCount: number; totalCount: number };
 }
 
-export type FinishedState =
+type FinishedState =
   | ({ status: 'saved'; fileName: string; byteCount: number } & WriteResult)
   | ({ status: 'restored' } & RestoreResult)
   | { status: 'failed'; operation: BackupOperation; code: Exclude<BackupErrorCode, 'cancelled'> };
@@ -39,13 +40,18 @@ export interface BackupController extends State<BackupState> {
   launch(): void;
   /** Never rejects: the state holds the outcome. Has no effect while an operation runs. */
   start(operation: BackupOperation): Promise<void>;
-  /** Aborts the running operation before its next ride, and changes nothing. */
+  /** Aborts the running operation after its current ride, and undoes it. */
   cancel(): void;
   /** Returns from a finished state to `idle`. */
   dismissResult(): void;
 }
 
 const IDLE: BackupState = { status: 'idle' };
+
+/** The system's dialogs, and the copy that follows the save dialog, cannot be interrupted. */
+export function isCancellable({ step }: RunningState): boolean {
+  return step === 'writing' || step === 'checking' || step === 'restoring';
+}
 
 /** Android does not open a dialog for an app that is in the background. */
 function waitForForeground(appState: AppStateMonitor): Promise<void> {
@@ -112,6 +118,7 @@ export function createBackupController(context: SessionContext): BackupControlle
     await copyBackupFile(files, file, temporary.path).catch(rethrowAs('unreadable'));
     const result = await temporary.withConnection(async (backup) => {
       await checkAndMigrateBackup(backup).catch(rethrowAs('damaged'));
+      enterStep('restoring');
       return restoreBackup(rides, backup, (completedCount, totalCount) =>
         enterStep('restoring', { completedCount, totalCount }),
       );
@@ -151,8 +158,8 @@ export function createBackupController(context: SessionContext): BackupControlle
 
     cancel() {
       const current = state.get();
-      if (current.status === 'running') {
-        state.set({ ...current, step: 'cancelling' });
+      if (current.status === 'running' && isCancellable(current)) {
+        state.set({ status: 'running', operation: current.operation, step: 'cancelling' });
       }
     },
 

@@ -9,7 +9,7 @@ import { selectPassings } from '../storage/passingTable';
 import { selectRide } from '../storage/rideTable';
 import { insertRows } from '../storage/sql';
 
-/** Called before each ride and after the last. It aborts the operation by throwing. */
+/** Called after each ride. It aborts the operation by throwing. */
 export type ProgressListener = (completedCount: number, totalCount: number) => void;
 
 const finishedRideSchema = rideSchema.extend({ endedAt: timestampSchema });

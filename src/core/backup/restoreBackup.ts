@@ -1,7 +1,9 @@
+import { disjoint } from 'd3-array';
 import { z } from 'zod';
 
 import type { SqlExecutor } from '../device/Database';
 import { insertHeartRateSamples } from '../storage/heartRateTable';
+import { selectPassings } from '../storage/passingTable';
 import type { RideStore } from '../storage/rideStore';
 import type { RideTransaction } from '../storage/rideTransaction';
 import { mergePassings } from '../timing/passings';
@@ -26,22 +28,48 @@ export interface RestoreResult {
 
 const rangesSchema = z.array(transponderRangeSchema);
 
-/** Overlapping rides of one transponder hold the same passings. Test rides match by ID only. */
-function isSameRide(first: TransponderRange, second: TransponderRange): boolean {
-  const hasSameTransponder =
-    first.transponderId !== null && first.transponderId === second.transponderId;
-  const isOverlapping = first.startedAt < second.endedAt && second.startedAt < first.endedAt;
-  return first.id === second.id || (hasSameTransponder && isOverlapping);
+/** A test ride has no transponder, and so overlaps no other ride. */
+function isOverlapping(first: TransponderRange, second: TransponderRange): boolean {
+  return (
+    first.transponderId !== null &&
+    first.transponderId === second.transponderId &&
+    first.startedAt <= second.endedAt &&
+    second.startedAt <= first.endedAt
+  );
 }
 
-function findMissingRides(backedUp: TransponderRange[], stored: TransponderRange[]) {
-  const backedUpIds = new Set(backedUp.map(({ id }) => id));
+async function selectPassingTimes(sql: SqlExecutor, rides: TransponderRange[]): Promise<number[]> {
+  const passings = await Promise.all(rides.map(({ id }) => selectPassings(sql, id)));
+  return passings.flat().map(({ timestampMs }) => timestampMs);
+}
+
+/**
+ * A ride is already stored when its ID is, or when another ride holds one of its passings.
+ * Overlap alone is no proof, since an incomplete ride can end days after its last passing.
+ */
+async function findMissingRideIds(
+  sql: SqlExecutor,
+  backup: SqlExecutor,
+  backedUp: TransponderRange[],
+): Promise<string[]> {
+  const stored = await selectFinishedRanges(sql);
   const storedIds = new Set(stored.map(({ id }) => id));
-  // Two rides of one backup are distinct even if they overlap, so only other rides can match.
+  const backedUpIds = new Set(backedUp.map(({ id }) => id));
   const otherRides = stored.filter(({ id }) => !backedUpIds.has(id));
-  return backedUp.filter(
-    (range) => !storedIds.has(range.id) && !otherRides.some((other) => isSameRide(range, other)),
-  );
+  const missingIds: string[] = [];
+  for (const range of backedUp.filter(({ id }) => !storedIds.has(id))) {
+    const overlapping = otherRides.filter((other) => isOverlapping(range, other));
+    const isMissing =
+      overlapping.length === 0 ||
+      disjoint(
+        await selectPassingTimes(sql, overlapping),
+        await selectPassingTimes(backup, [range]).catch(rethrowAs('damaged')),
+      );
+    if (isMissing) {
+      missingIds.push(range.id);
+    }
+  }
+  return missingIds;
 }
 
 function readRanges(
@@ -68,7 +96,9 @@ async function addRide(
 /** Keeps the watch from bringing back a ride that was deleted before the backup. Deletes no ride. */
 async function addDeletedRanges(sql: SqlExecutor, deleted: TransponderRange[]): Promise<void> {
   const stored = await selectFinishedRanges(sql);
-  const unmatched = deleted.filter((range) => !stored.some((ride) => isSameRide(range, ride)));
+  const unmatched = deleted.filter(
+    (range) => !stored.some((ride) => ride.id === range.id || isOverlapping(range, ride)),
+  );
   await insertDeletedRanges(sql, unmatched);
 }
 
@@ -82,13 +112,12 @@ export async function restoreBackup(
   const deleted = await readRanges(backup, selectDeletedRanges);
 
   return rides.write(async (transaction) => {
-    const missing = findMissingRides(backedUp, await selectFinishedRanges(transaction.sql));
-    for (const [index, { id }] of missing.entries()) {
-      onProgress(index, missing.length);
+    const missingIds = await findMissingRideIds(transaction.sql, backup, backedUp);
+    for (const [index, id] of missingIds.entries()) {
       await addRide(transaction, backup, id);
+      onProgress(index + 1, missingIds.length);
     }
     await addDeletedRanges(transaction.sql, deleted);
-    onProgress(missing.length, missing.length);
-    return { addedCount: missing.length, existingCount: backedUp.length - missing.length };
+    return { addedCount: missingIds.length, existingCount: backedUp.length - missingIds.length };
   });
 }

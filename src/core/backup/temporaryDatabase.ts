@@ -1,10 +1,18 @@
-import type { SqlExecutor } from '../device/Database';
+import type { Database, SqlExecutor } from '../device/Database';
 import type { DeviceServices } from '../device/DeviceServices';
 
 const FILE_NAME = 'backup.sqlite';
 
 /** SQLite would apply a journal that an interrupted operation left behind to the next file. */
 const FILE_SUFFIXES = ['', '-journal', '-wal', '-shm'];
+
+function closeQuietly(database: Database): void {
+  try {
+    database.close();
+  } catch {
+    // The operation has already committed or failed, and this error must not replace that outcome.
+  }
+}
 
 /** The file in the cache directory that a backup is written to or restored from. */
 export function createTemporaryDatabase({ databases, files }: DeviceServices) {
@@ -17,7 +25,7 @@ export function createTemporaryDatabase({ databases, files }: DeviceServices) {
       try {
         return await operation(database);
       } finally {
-        database.close();
+        closeQuietly(database);
       }
     },
 

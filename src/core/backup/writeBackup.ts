@@ -46,7 +46,6 @@ export async function writeBackup(
   await runInTransaction(backup, async () => {
     await insertDeletedRanges(backup, await rides.read(selectDeletedRanges));
     for (const [index, { id }] of ranges.entries()) {
-      onProgress(index, ranges.length);
       const stored = await rides.read((sql) => selectRideData(sql, id));
       const { data } = rideDataSchema.safeParse(stored);
       if (data) {
@@ -57,8 +56,8 @@ export async function writeBackup(
       } else if (stored.ride) {
         result.invalidRideCount += 1;
       }
+      onProgress(index + 1, ranges.length);
     }
-    onProgress(ranges.length, ranges.length);
   });
   return result;
 }

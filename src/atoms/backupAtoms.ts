@@ -1,0 +1,3 @@
+import { createRuntimeAtom } from './runtimeAtoms';
+
+export const backupStateAtom = createRuntimeAtom(({ backup }) => backup);
