@@ -16,9 +16,17 @@ jobs:
   checks:
     name: Lint, test and bundle
     runs-on: ubuntu-latest
-    # .ci/run installs Debian packages, as root.
-    container: node:20-bookworm
     timeout-minutes: 45
     steps:
       - uses: actions/checkout@v4
+
+      - uses: actions/setup-node@v4
+        with:
+          node-version: 20
+          cache: npm
+
+      - uses: mamba-org/setup-micromamba@v2
+        with:
+          init-shell: none
+
       - run: .ci/run

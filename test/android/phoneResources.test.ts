@@ -1,4 +1,5 @@
 import appJson from '../../app.json';
+import { MAX_RIDE_BYTES } from '../../src/core/watch/protocol';
 import { darkTheme, lightTheme } from '../../src/theme/theme';
 import { captureAll, captureFirst, listProjectFiles, readProjectFile } from './projectFiles';
 
@@ -16,6 +17,13 @@ it('starts the headless task that the adapter registers', () => {
   const adapter = readProjectFile('src/core/device/android/androidForegroundService.ts');
 
   expect(captureFirst(service, pattern)).toBe(captureFirst(adapter, pattern));
+});
+
+it("cuts an inbox payload at the protocol's size limit", () => {
+  const inbox = readProjectFile(`${KOTLIN_DIRECTORY}/watch/WatchInbox.kt`);
+  const limit = captureFirst(inbox, /MAX_RIDE_BYTES = ([\d_]+)/).replaceAll('_', '');
+
+  expect(Number(limit)).toBe(MAX_RIDE_BYTES);
 });
 
 it.each([
