@@ -10,6 +10,9 @@ export const AXIS_WIDTH = 32;
 const TICK_COUNT_HINT = 3;
 const MAX_TICK_COUNT = 4;
 
+/** Brings a tick just outside the values, such as 40 above 39.9, into view. */
+const DOMAIN_PADDING_RATIO = 0.04;
+
 export type Scale = ScaleLinear<number, number>;
 
 export function createXScale(xDomain: [number, number], width: number): Scale {
@@ -25,6 +28,7 @@ export function computeTicks(scale: Scale): number[] {
 /** Covers `values`, and at least `minSpan`, so that noise in a steady series stays small. */
 export function computeYDomain(values: number[], minSpan: number): [number, number] {
   const [minValue = 0, maxValue = 0] = extent(values);
-  const padding = Math.max(0, minSpan - (maxValue - minValue)) / 2;
+  const span = maxValue - minValue;
+  const padding = Math.max(span * DOMAIN_PADDING_RATIO, (minSpan - span) / 2);
   return [minValue - padding, maxValue + padding];
 }

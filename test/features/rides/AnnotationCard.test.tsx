@@ -79,6 +79,12 @@ describe('while saving fails', () => {
     expect(screen.getByText(/^Saving failed/)).toBeOnTheScreen();
   });
 
+  it('the note is marked as unsaved', async () => {
+    await typeUnsavedNote();
+
+    expect(screen.getByText('Not saved yet')).toBeOnTheScreen();
+  });
+
   it('the failure is also shown in Rides', async () => {
     await typeUnsavedNote();
 

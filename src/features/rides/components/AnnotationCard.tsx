@@ -1,3 +1,4 @@
+import { useAtomValue } from 'jotai';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -11,6 +12,7 @@ import { StarRatingInput } from './StarRating';
 
 export function AnnotationCard({ ride }: { ride: Ride }) {
   const { annotations } = useRuntime();
+  const isSaveFailing = useAtomValue(annotations.isSaveFailing.atom);
   // Kept after they are saved, because `ride` follows the database with a delay.
   const [edits, setEdits] = useState(() => annotations.getUnsavedChanges(ride.id));
   const { note, iceQuality } = { ...ride, ...edits };
@@ -32,6 +34,7 @@ export function AnnotationCard({ ride }: { ride: Ride }) {
       <StarRatingInput iceQuality={iceQuality} onChange={changeIceQuality} />
       <NoteField
         note={note}
+        isSaveFailing={isSaveFailing}
         onChange={(text) => applyEdit({ note: text })}
         onBlur={annotations.flush}
       />

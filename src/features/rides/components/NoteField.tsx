@@ -10,12 +10,13 @@ import { useAppTheme } from '../../../theme/theme';
 
 interface NoteFieldProps {
   note: string;
+  isSaveFailing: boolean;
   onChange(note: string): void;
   onBlur(): void;
 }
 
-/** The counter and the error stand above the input, where the keyboard does not cover them. */
-export function NoteField({ note, onChange, onBlur }: NoteFieldProps) {
+/** The counter and the errors stand above the input, where the keyboard does not cover them. */
+export function NoteField({ note, isSaveFailing, onChange, onBlur }: NoteFieldProps) {
   const { t } = useTranslation();
   const { colors, fonts } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -38,7 +39,12 @@ export function NoteField({ note, onChange, onBlur }: NoteFieldProps) {
   return (
     <View style={styles.field}>
       <View style={styles.header}>
-        <CapsLabel>{t('rides.note.label')}</CapsLabel>
+        <CapsLabel style={styles.label}>{t('rides.note.label')}</CapsLabel>
+        {isSaveFailing && (
+          <AppText variant="bodySmall" color="slowest">
+            {t('rides.note.unsaved')}
+          </AppText>
+        )}
         <AppText variant="bodySmall" color={isRejected ? 'slowest' : 'onSurfaceVariant'}>
           {t('rides.note.counter', lengths)}
         </AppText>
@@ -72,7 +78,8 @@ export function NoteField({ note, onChange, onBlur }: NoteFieldProps) {
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
-  header: { alignItems: 'center', flexDirection: 'row', justifyContent: 'space-between' },
+  header: { alignItems: 'center', columnGap: spacing.md, flexDirection: 'row', flexWrap: 'wrap' },
+  label: { flexGrow: 1 },
   input: {
     borderRadius: radius.md,
     borderWidth: 1,

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { LapList } from '../../../components/lapList/LapList';
-import { SaveFailedNotice } from '../../../components/SaveFailedNotice';
 import { SectionTable } from '../../../components/sectionTable/SectionTable';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import type { RideDetail } from '../../../core/rides/rideDetail';
@@ -18,17 +17,16 @@ export function RideDetailPages({ record, samples }: RideDetail) {
   const [page, setPage] = useState<Page>('summary');
   return (
     <>
-      <View style={styles.header}>
-        {record.laps.length > 0 && (
+      {record.laps.length > 0 && (
+        <View style={styles.pageControl}>
           <SegmentedControl<Page>
             label={t('rides.detail.pagesLabel')}
             options={PAGES.map((value) => ({ value, label: t(`rides.detail.pages.${value}`) }))}
             value={page}
             onChange={setPage}
           />
-        )}
-        <SaveFailedNotice />
-      </View>
+        </View>
+      )}
       {page === 'summary' && <RideSummaryPage record={record} samples={samples} />}
       {page === 'laps' && <LapList record={record} />}
       {page === 'sections' && <SectionTable record={record} />}
@@ -37,5 +35,5 @@ export function RideDetailPages({ record, samples }: RideDetail) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md, marginBottom: spacing.md, marginHorizontal: spacing.base },
+  pageControl: { marginBottom: spacing.md, marginHorizontal: spacing.base },
 });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/Notice';
+import { SaveFailedNotice } from '../../../components/SaveFailedNotice';
 import { ScreenScroll } from '../../../components/Screen';
 import type { RideDetail } from '../../../core/rides/rideDetail';
 import { AnnotationCard } from './AnnotationCard';
@@ -18,6 +19,7 @@ export function RideSummaryPage({ record, samples }: RideDetail) {
       <RideSummaryCard record={record} />
       <RideGraphsCard record={record} samples={samples} />
       <AnnotationCard key={ride.id} ride={ride} />
+      <SaveFailedNotice />
     </ScreenScroll>
   );
 }
