@@ -1,4 +1,5 @@
 import type { Ride } from '../../models/Ride';
+import { getExpiryMs } from '../session/rideLifecycle';
 import { insertDeletedRange } from './rideRanges';
 import type { RideStore } from './rideStore';
 
@@ -18,7 +19,11 @@ export function updateRide(
 
 export function deleteRide(rides: RideStore, rideId: string): Promise<void> {
   return rides.write(async (transaction) => {
-    await insertDeletedRange(transaction.sql, rideId);
-    await transaction.removeRide(rideId);
+    const record = await transaction.loadRide(rideId);
+    if (record) {
+      // An incomplete ride can end days after its last passing, and must not claim those days.
+      await insertDeletedRange(transaction.sql, rideId, getExpiryMs(record));
+      await transaction.removeRide(rideId);
+    }
   });
 }

@@ -7,11 +7,16 @@ export interface RideRange {
 }
 
 /** Remembers the ride's time range, so that neither the feed nor the watch restores it. */
-export async function insertDeletedRange(sql: SqlExecutor, rideId: string): Promise<void> {
+export async function insertDeletedRange(
+  sql: SqlExecutor,
+  rideId: string,
+  latestEndMs: number,
+): Promise<void> {
   await sql.execute(
     `INSERT OR REPLACE INTO deletedRides (id, transponderId, startedAt, endedAt)
-     SELECT id, transponderId, startedAt, endedAt FROM rides WHERE id = ? AND state = 'finished'`,
-    [rideId],
+     SELECT id, transponderId, startedAt, min(endedAt, ?) FROM rides
+     WHERE id = ? AND state = 'finished'`,
+    [latestEndMs, rideId],
   );
 }
 

@@ -79,6 +79,18 @@ it('deletes every row that belongs to a ride', async () => {
   }
 });
 
+it('remembers a deleted incomplete ride for at most an hour after its last passing', async () => {
+  const firstApp = await launchHeadlessApp();
+  const { timestampMs } = await firstApp.skater.crossLoop('finish');
+  const prepare = (services) => services.timingFeed.setOffline(true);
+  const app = await launchHeadlessApp({ ...firstApp.terminate(72 * 3_600_000), prepare });
+
+  await deleteRide(app.runtime.rides, (await readStoredRides(app))[0].ride.id);
+
+  const [range] = await app.runtime.rides.read((sql) => selectClosedRanges(sql, 'AB12345', 0));
+  expect(range.endedAt).toBe(timestampMs + 3_600_000);
+});
+
 it('rolls back every change of a failed transaction', async () => {
   const app = await launchWithFixture();
 
