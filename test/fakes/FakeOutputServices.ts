@@ -8,8 +8,11 @@ import type { Vibration } from '../../src/core/device/Vibration';
 import { createEmitter } from '../../src/core/util/emitter';
 
 export function createFakeDisplay() {
-  const state = { isKeptOn: false, isFullscreen: false };
+  const state = { isKeptOn: false, isFullscreen: false, colorScheme: 'system' };
   const display: Display = {
+    setColorScheme(scheme) {
+      state.colorScheme = scheme;
+    },
     setKeepScreenOn(isEnabled) {
       state.isKeptOn = isEnabled;
     },

@@ -89,6 +89,14 @@ it("overrides the system's theme", async () => {
   });
 });
 
+it("passes the theme on to the system's bars", async () => {
+  const { services } = await openSettings();
+
+  await pressControl('radio', 'Dark');
+
+  expect(services.display.state.colorScheme).toBe('dark');
+});
+
 describe('About', () => {
   beforeEach(async () => {
     await openSettings();

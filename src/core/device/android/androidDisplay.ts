@@ -1,3 +1,5 @@
+import { Appearance } from 'react-native';
+
 import type { AppStateMonitor } from '../AppStateMonitor';
 import type { Display } from '../Display';
 import NativeDisplay from '../specs/NativeDisplay';
@@ -15,6 +17,8 @@ export function createAndroidDisplay(appState: AppStateMonitor): Display {
   });
 
   return {
+    setColorScheme: (scheme) =>
+      Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
     setKeepScreenOn(isEnabled) {
       isScreenKeptOn = isEnabled;
       NativeDisplay.setKeepScreenOn(isEnabled);
