@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Svg, { G, Path, Rect, Text } from 'react-native-svg';
 
+import { formatTransponderId } from '../../../core/transponder/transponderId';
 import { useAppTheme } from '../../../theme/theme';
 import { fontFamily } from '../../../theme/typography';
 
@@ -12,8 +13,14 @@ const QR_CODE_PATH =
   'M0 0h5v5H0zM1 1v3h3V1zM2 2h1v1H2zM6 0h5v5H6zM7 1v3h3V1zM8 2h1v1H8zM0 6h5v5H0zM1 7v3h3V7z' +
   'M2 8h1v1H2zM6 6h2v1H7v1H6zM9 6h2v2h-1V7H9zM8 8h1v1H8zM6 9h1v1h2v1H6zM10 9h1v2h-1z';
 
+interface ChipDrawingProps {
+  width: number;
+  /** Without one, the chip shows the pattern of an ID. */
+  transponderId?: string | null;
+}
+
 /** A transponder on its ankle strap, with the printed ID marked. */
-export function ChipDrawing({ width }: { width: number }) {
+export function ChipDrawing({ width, transponderId }: ChipDrawingProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   return (
@@ -68,7 +75,7 @@ export function ChipDrawing({ width }: { width: number }) {
         fontSize={23}
         textAnchor="middle"
       >
-        {t('transponder.field.placeholder')}
+        {transponderId ? formatTransponderId(transponderId) : t('transponder.field.placeholder')}
       </Text>
     </Svg>
   );

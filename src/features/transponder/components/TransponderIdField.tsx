@@ -62,7 +62,7 @@ export function TransponderIdField({ form, onSubmit }: TransponderIdFieldProps) 
             returnKeyType="done"
             submitBehavior="submit"
             maxFontSizeMultiplier={1.3}
-            placeholderTextColor={colors.outline}
+            placeholderTextColor={colors.onSurfaceVariant}
             cursorColor={colors.primary}
             selectionHandleColor={colors.primary}
             selectionColor={colors.primaryContainer}
@@ -73,7 +73,11 @@ export function TransponderIdField({ form, onSubmit }: TransponderIdFieldProps) 
               form.validateOnBlur();
             }}
             onSubmitEditing={onSubmit}
-            style={[styles.input, { color: colors.onSurface }]}
+            style={[
+              styles.input,
+              form.text === '' && styles.placeholder,
+              { color: colors.onSurface },
+            ]}
           />
           {form.enteredId !== null && (
             <View accessible role="img" aria-label={t('transponder.field.valid')}>
@@ -115,5 +119,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     padding: 0,
   },
+  placeholder: { fontFamily: fontFamily.regular },
   message: { marginHorizontal: spacing.base, marginTop: spacing.xs },
 });

@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
   compactBrand: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
   logo: { alignItems: 'center', justifyContent: 'center' },
   time: { position: 'absolute' },
-  tagline: { maxWidth: 304 },
+  tagline: { maxWidth: 296 },
 });

@@ -71,10 +71,10 @@ export function EditTransponderScreen({ route }: StaticScreenProps<ScanResultPar
   return (
     <Screen title={t('transponder.title')}>
       <View onLayout={onLayout} style={styles.fill}>
-        <ScreenScroll>
+        <ScreenScroll persistentScrollbar>
           {heightClass !== 'short' && (
             <View style={styles.introduction}>
-              {heightClass === 'tall' && <ChipDrawing width={280} />}
+              {heightClass === 'tall' && <ChipDrawing width={280} transponderId={form.linkedId} />}
               <AppText variant="bodyLarge" color="onSurfaceVariant" isCentered>
                 {t(form.linkedId ? 'transponder.edit.linkedText' : 'transponder.edit.unlinkedText')}
               </AppText>

@@ -71,7 +71,7 @@ export function FirstRunScreen({ route }: StaticScreenProps<ScanResultParams>) {
   return (
     <ScreenFrame>
       <View testID="first-run" onLayout={onLayout} style={styles.fill}>
-        <ScreenScroll contentContainerStyle={styles.content}>
+        <ScreenScroll persistentScrollbar contentContainerStyle={styles.content}>
           {heightClass !== 'short' && <WelcomeHeader isCompact={heightClass === 'medium'} />}
           <TransponderIdEntry form={form} routeName="FirstRun" onSubmit={saveId} />
           {heightClass === 'short' && testModeButton}
