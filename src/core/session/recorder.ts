@@ -7,15 +7,15 @@ import { createState, type State, type Unsubscribe } from '../util/state';
 import { createFeedClock } from './feedClock';
 import { openFeedConnection } from './feedConnection';
 import { createHeartRateBuffer } from './heartRateBuffer';
-import { backfillIncompleteRides, backfillRide, type RideOutcome } from './rideCompletion';
+import { backfillRide, type RideOutcome, startIncompleteRideBackfill } from './rideCompletion';
 import { createRideFeed, fetchRidePassings } from './rideFeed';
-import { createRide, getExpiryMs } from './rideLifecycle';
+import { createRide, getExpiryMs, RIDE_GAP_MS } from './rideLifecycle';
 import { createRideWriter } from './rideWriter';
 
 /**
  * - `ready`: no session yet; in the foreground with a transponder, the first passing starts one.
  * - `recovering`: a ride was active at launch, and its missed passings are being fetched.
- * - `stopped`: no session, and only `start` or a new transponder leads to one.
+ * - `stopped`: no session, and only `start`, a new transponder or a new launch leads to one.
  */
 export type SessionPhase =
   'launching' | 'ready' | 'recovering' | 'recording' | 'stopping' | 'stopped';
@@ -48,7 +48,7 @@ export interface Recorder {
 
 export function createRecorder(context: CoreContext): Recorder {
   const { store, services, rink, settings, rides } = context;
-  const { clock, appState, network } = services;
+  const { clock, appState } = services;
   const phase = createState<SessionPhase>(store, 'launching');
   const feedStatus = createState<FeedStatus | null>(store, null);
   const writer = createRideWriter(store, rides, clock);
@@ -56,6 +56,8 @@ export function createRecorder(context: CoreContext): Recorder {
   let feedClock = createFeedClock(clock);
   let closeConnection: Unsubscribe | null = null;
   let pendingStop: Promise<StopResult | null> | null = null;
+  /** Monotonic time. */
+  let stoppedAtMs = 0;
 
   function getActiveRecord(): RideRecord | null {
     const record = rides.sessionRecord.get();
@@ -79,16 +81,24 @@ export function createRecorder(context: CoreContext): Recorder {
   /** `ride` is the active ride, or the one that the first passing starts. */
   function connectFeed(ride: Ride): void {
     const rideFeed = createRideFeed(ride, services);
-    const connectionClock = feedClock;
+    const source = { transponderId: ride.transponderId, feedClock };
     closeConnection =
       rideFeed &&
       openFeedConnection({
         ...rideFeed,
         clock,
         getResumeMs: () => getActiveRecord()?.passings.at(-1)?.timestampMs ?? ride.startedAt,
-        onBatch: (batch) => writer.addPassings(batch, connectionClock, ride),
+        onBatch: (batch) => writer.addPassings(batch, source, createNextRide),
         onStatus: feedStatus.set,
       });
+  }
+
+  function beginRecording(ride: Ride): void {
+    if (!closeConnection) {
+      connectFeed(ride);
+    }
+    // Last, because the idle monitor stops an expired ride within this call.
+    phase.set('recording');
   }
 
   function updateListening(): void {
@@ -112,12 +122,13 @@ export function createRecorder(context: CoreContext): Recorder {
     feedClock = createFeedClock(clock);
     const ride = createNextRide();
     writer.startRide(ride);
-    phase.set('recording');
-    connectFeed(ride);
+    beginRecording(ride);
   }
 
-  async function finishSession(nextPhase: SessionPhase): Promise<StopResult | null> {
-    const isOffline = feedStatus.get() === 'offline';
+  async function finishSession(
+    nextPhase: SessionPhase,
+    isOffline: boolean,
+  ): Promise<StopResult | null> {
     phase.set('stopping');
     disconnectFeed();
     heartRateBuffer.flush();
@@ -125,6 +136,7 @@ export function createRecorder(context: CoreContext): Recorder {
     const backfill = ride && backfillRide(context, writer, ride);
     // A feed that is known to be offline would keep the skater waiting for its timeout.
     const outcome = isOffline ? 'incomplete' : await backfill;
+    stoppedAtMs = clock.getMonotonicTimeMs();
     phase.set(nextPhase);
     updateListening();
     return ride && outcome && { rideId: ride.id, outcome };
@@ -132,7 +144,7 @@ export function createRecorder(context: CoreContext): Recorder {
 
   async function stop(): Promise<StopResult | null> {
     if (['recovering', 'recording'].includes(phase.get())) {
-      pendingStop = finishSession('stopped');
+      pendingStop = finishSession('stopped', feedStatus.get() === 'offline');
     }
     return phase.get() === 'stopping' ? pendingStop : null;
   }
@@ -148,10 +160,9 @@ export function createRecorder(context: CoreContext): Recorder {
       return;
     }
     if (feedClock.getTimeMs() >= getExpiryMs(record)) {
-      pendingStop = finishSession('ready');
+      pendingStop = finishSession('ready', fetched === null);
     } else {
-      phase.set('recording');
-      connectFeed(ride);
+      beginRecording(ride);
     }
   }
 
@@ -167,29 +178,28 @@ export function createRecorder(context: CoreContext): Recorder {
     } else if (hasNewSource) {
       phase.set('ready');
       updateListening();
-    } else if (current.lane !== previous.lane || current.finishLoopId !== previous.finishLoopId) {
-      updateListening();
     }
+  }
+
+  /** Android can keep the process for days, so a return long after Stop counts as a new launch. */
+  function applyAppState(isForeground: boolean): void {
+    const isLongAfterStop = clock.getMonotonicTimeMs() - stoppedAtMs >= RIDE_GAP_MS;
+    if (isForeground && phase.get() === 'stopped' && isLongAfterStop) {
+      phase.set('ready');
+    }
+    updateListening();
   }
 
   function launch(): void {
     settings.subscribe(applySettings);
-    appState.subscribe(updateListening);
-    network.subscribe((isConnected) => isConnected && backfillIncompleteRides(context, writer));
-    feedStatus.subscribe(
-      (status) => status === 'connected' && backfillIncompleteRides(context, writer),
-    );
+    appState.subscribe(applyAppState);
     rides.sessionRecord.subscribe(() => {
       const record = getActiveRecord();
       if (record && phase.get() === 'ready') {
-        phase.set('recording');
-        // The app may have left the foreground while the first passing was being written.
-        if (!closeConnection) {
-          connectFeed(record.ride);
-        }
+        beginRecording(record.ride);
       }
     });
-    backfillIncompleteRides(context, writer);
+    startIncompleteRideBackfill(context, writer, feedStatus);
 
     const record = getActiveRecord();
     if (record) {

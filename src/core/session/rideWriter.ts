@@ -10,15 +10,21 @@ import { createWriteQueue } from '../storage/writeQueue';
 import type { Store } from '../util/state';
 import type { FeedClock } from './feedClock';
 import type { PassingBatch } from './feedConnection';
+import { dropFuturePassings } from './futurePassings';
 import {
   appendPassings,
   completeRide,
   cutAtRideGap,
   finishActiveRide,
   getLastActivityMs,
-  RIDE_GAP_MS,
   selectAcceptedPassings,
 } from './rideLifecycle';
+
+interface BatchSource {
+  /** Null for the test-mode feed. */
+  transponderId: string | null;
+  feedClock: FeedClock;
+}
 
 export type RideWriter = ReturnType<typeof createRideWriter>;
 
@@ -41,14 +47,6 @@ export function createRideWriter(store: Store, rides: RideStore, clock: Clock) {
     });
   }
 
-  /** A timestamp far in the future would move the feed clock, and the ride's end, with it. */
-  function dropFuturePassings(passings: RidePassing[], feedClock: FeedClock): RidePassing[] {
-    const latestMs = Math.max(feedClock.getTimeMs(), clock.getWallTimeMs()) + RIDE_GAP_MS;
-    return feedClock.isSynchronised()
-      ? passings.filter(({ timestampMs }) => timestampMs <= latestMs)
-      : passings;
-  }
-
   return {
     isFailing: writeQueue.isFailing,
 
@@ -59,12 +57,17 @@ export function createRideWriter(store: Store, rides: RideStore, clock: Clock) {
         }
       }),
 
-    /** Without an active ride, the first accepted passing starts `nextRide`. */
-    addPassings: (batch: PassingBatch, feedClock: FeedClock, nextRide: Ride) =>
+    /** Without an active ride, the first accepted passing starts the ride from `createNextRide`. */
+    addPassings: (batch: PassingBatch, source: BatchSource, createNextRide: () => Ride) =>
       enqueueWrite(async (transaction) => {
+        const { transponderId, feedClock } = source;
         const activeRecord = transaction.getActiveRide();
-        const record = activeRecord ?? { ride: nextRide, passings: [], laps: [] };
-        const plausible = dropFuturePassings(batch.passings, feedClock);
+        const record = activeRecord ?? { ride: createNextRide(), passings: [], laps: [] };
+        // The transponder or test mode can change while this write is queued.
+        if (record.ride.transponderId !== transponderId) {
+          return;
+        }
+        const plausible = dropFuturePassings(batch, record, feedClock, clock.getWallTimeMs());
         const accepted = await selectAcceptedPassings(transaction, record, plausible);
         const [firstPassing] = accepted;
         if (!firstPassing) {

@@ -61,6 +61,16 @@ describe('starting', () => {
     expect(await readStoredRides(app)).toEqual([]);
   });
 
+  it('starts with the lane and finish loop that were chosen while it listened', async () => {
+    const app = await launchHeadlessApp();
+    const changes = { lane: 'warmup', finishLoopId: 'corner1Exit' };
+
+    app.runtime.settings.update(changes);
+    await app.skater.crossLoop('finish');
+
+    expect(await readStoredRides(app)).toMatchObject([{ ride: changes }]);
+  });
+
   it('uses the first loop when the stored finish loop does not exist', async () => {
     const app = await launchHeadlessApp({ settings: { ...LINKED_SETTINGS, finishLoopId: 'gone' } });
 

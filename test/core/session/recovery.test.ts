@@ -62,6 +62,20 @@ it('completes an old ride that it finished offline', async () => {
   ]);
 });
 
+it('waits for only one timeout of a hung feed before it listens again', async () => {
+  const app = await launchHeadlessApp({
+    ...(await terminateInMidRide([], 24 * HOUR_MS)),
+    prepare({ clock, timingFeed }) {
+      timingFeed.fetchSince = () =>
+        new Promise((_resolve, reject) => clock.startTimer(15_000, reject));
+    },
+  });
+
+  await app.services.clock.advance(15_000);
+
+  expect(app.runtime.recorder.phase.get()).toBe('ready');
+});
+
 it('resumes a test ride with the laps that it would have had', async () => {
   const uninterruptedApp = await launchHeadlessApp({ settings: { testMode: true } });
   await uninterruptedApp.services.clock.advance(200_000);
