@@ -3,9 +3,10 @@ import { json } from 'node:stream/consumers';
 
 import { z } from 'zod';
 
+import { feedPassingSchema } from '../../src/core/feed/feedReply';
 import { loadRinkConfig } from '../../src/core/rinkConfig';
 import { parseOrThrow } from '../../src/models/parseOrThrow';
-import { type Passing, passingSchema } from '../../src/models/Passing';
+import type { Passing } from '../../src/models/Passing';
 import { startSimulatedSkater } from './simulatedSkater';
 
 const POLL_HOLD_MS = 10_000;
@@ -95,7 +96,9 @@ export function createSimulatedRink(mode: RinkMode) {
     if (route === 'GET /rink/passings') {
       handlePoll(searchParams, response);
     } else if (route === 'POST /rink/passings') {
-      addPassings(parseOrThrow(z.array(passingSchema), await json(request), 'The request body'));
+      addPassings(
+        parseOrThrow(z.array(feedPassingSchema), await json(request), 'The request body'),
+      );
       sendJson(response, 200, { passingCount: log.length });
     } else if (route === 'POST /rink/outage') {
       const schema = z.object({ isOffline: z.boolean() });

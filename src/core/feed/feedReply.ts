@@ -2,6 +2,14 @@ import { z } from 'zod';
 
 import { parseOrThrow } from '../../models/parseOrThrow';
 import { type Passing, passingSchema } from '../../models/Passing';
+import { parseTransponderId } from '../transponder/transponderId';
+
+/** Converts an ID as it is printed, such as `AB-12345`, to the stored form. Keeps any other text. */
+export const feedTransponderIdSchema = z
+  .string()
+  .transform((text) => parseTransponderId(text).transponderId ?? text);
+
+export const feedPassingSchema = passingSchema.extend({ transponderId: feedTransponderIdSchema });
 
 const replySchema = z.object({ passings: z.array(z.unknown()), cursor: z.string() });
 
@@ -16,7 +24,7 @@ export function parseFeedReply(body: string, transponderId: string): FeedReply {
   return {
     cursor,
     passings: passings.flatMap((record) => {
-      const passing = passingSchema.safeParse(record).data;
+      const passing = feedPassingSchema.safeParse(record).data;
       return passing?.transponderId === transponderId ? [passing] : [];
     }),
   };

@@ -34,7 +34,9 @@ export function sendGetRequest(url: string, clock: Clock): PendingRequest {
     }
 
     request.addEventListener('progress', ({ loaded, total }) => {
-      if (Math.max(loaded, total) > MAX_REPLY_BYTES) {
+      // On Android `loaded` does not advance, and `total` is -1 for a chunked or compressed reply.
+      const textLength = request.responseText?.length ?? 0;
+      if (Math.max(loaded, total, textLength) > MAX_REPLY_BYTES) {
         abortWithError(`The timing feed's reply exceeds ${MAX_REPLY_BYTES} bytes`);
       }
     });

@@ -9,8 +9,8 @@ import { type FeedReply, parseFeedReply } from './feedReply';
 import { type PendingRequest, sendGetRequest } from './httpRequest';
 import type { FeedStatus, TimingFeed } from './TimingFeed';
 
-/** Limits the request rate against a server that answers a poll at once instead of holding it. */
-const MIN_EMPTY_POLL_INTERVAL_MS = 500;
+/** Limits the request rate against a server that answers at once although it has nothing new. */
+const MIN_IDLE_POLL_INTERVAL_MS = 500;
 
 interface HttpTimingFeedOptions {
   baseUrl: string;
@@ -35,6 +35,7 @@ export function createHttpTimingFeed({
     let currentRequest: PendingRequest | null = null;
     let status: FeedStatus | null = null;
     let failureCount = 0;
+    let previousPassingIds = new Set<string>();
 
     function setStatus(nextStatus: FeedStatus): void {
       if (nextStatus !== status) {
@@ -57,10 +58,13 @@ export function createHttpTimingFeed({
     }
 
     function handleReply(reply: FeedReply, isFirstReply: boolean, sentAtMs: number): void {
-      if (isFirstReply || reply.passings.length > 0) {
+      const passingIds = reply.passings.map((passing) => passing.passingId);
+      const hasNewPassings = passingIds.some((passingId) => !previousPassingIds.has(passingId));
+      previousPassingIds = new Set(passingIds);
+      if (isFirstReply || hasNewPassings) {
         sendPoll(reply.cursor);
       } else {
-        const delayMs = sentAtMs + MIN_EMPTY_POLL_INTERVAL_MS - clock.getMonotonicTimeMs();
+        const delayMs = sentAtMs + MIN_IDLE_POLL_INTERVAL_MS - clock.getMonotonicTimeMs();
         pollTimer.start(delayMs, () => sendPoll(reply.cursor));
       }
       // A server that hands out cursors but fails every poll must not reset the backoff.
@@ -85,6 +89,8 @@ export function createHttpTimingFeed({
         );
     }
 
+    // Precedes the subscription, whose listener can run at once and must be able to cancel it.
+    sendPoll(null);
     const unsubscribeFromNetwork = network.subscribe((isConnected) => {
       if (!isConnected) {
         cancelPoll();
@@ -95,7 +101,6 @@ export function createHttpTimingFeed({
         sendPoll(null);
       }
     });
-    sendPoll(null);
 
     return () => {
       unsubscribeFromNetwork();

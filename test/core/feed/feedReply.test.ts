@@ -14,6 +14,10 @@ it("drops another transponder's passing", () => {
   expect(parseRecords([{ ...passing, transponderId: 'CD67890' }, passing])).toEqual([passing]);
 });
 
+it('accepts a transponder ID as it is printed', () => {
+  expect(parseRecords([{ ...passing, transponderId: 'AB-12345' }])).toEqual([passing]);
+});
+
 it('rounds a fractional timestamp', () => {
   expect(parseRecords([{ ...passing, timestampMs: 999.6 }])).toEqual([passing]);
 });

@@ -150,6 +150,37 @@ it('refuses a reply above 5 MB before it has ended', async () => {
   await expect(feed.fetchSince('AB12345', 0)).rejects.toThrow('exceeds 5000000 bytes');
 });
 
+it('polls at most every 500 ms when the server keeps repeating a passing', async () => {
+  const { subscribe, clock, passings } = await startFeed(
+    replyWith([]),
+    replyWith([passing]),
+    replyWith([passing]),
+  );
+  const send = spyOnSend();
+  subscribe();
+  await waitUntil(() => passings.length === 2);
+
+  await clock.advance(499);
+  expect(send).toHaveBeenCalledTimes(3);
+  await clock.advance(1);
+  expect(send).toHaveBeenCalledTimes(4);
+});
+
+it('leaves no request open when the network is reported lost during the subscription', async () => {
+  const { subscribe, network } = await startFeed();
+  network.subscribe = (listener) => {
+    listener(false);
+    return () => undefined;
+  };
+  const send = spyOnSend();
+  const abort = jest.spyOn(XMLHttpRequest.prototype, 'abort');
+  cleanups.push(() => abort.mockRestore());
+
+  subscribe();
+
+  expect(abort.mock.contexts).toEqual(send.mock.contexts);
+});
+
 it('is offline as soon as the network is lost', async () => {
   const { subscribe, network, urls, statuses } = await startFeed(replyWith([]));
   subscribe();
