@@ -40,3 +40,8 @@ body,
   display: flex;
   flex-direction: column;
 }
+
+input,
+textarea {
+  outline: none;
+}
