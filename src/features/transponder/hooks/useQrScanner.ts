@@ -1,8 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { CameraFailure, CameraStream } from '../../../core/device/Camera';
 import { startQrScanner } from '../../../core/transponder/qrScanner';
+import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useRuntime } from '../../../hooks/useRuntime';
 
 /** A camera that another app holds reports no error: it only delivers no image. */
@@ -12,14 +12,13 @@ export type QrScanner = ReturnType<typeof useQrScanner>;
 
 /** `onTransponderId` must keep its identity between renders. */
 export function useQrScanner(isPermitted: boolean, onTransponderId: (id: string) => void) {
-  const { appState, clock } = useRuntime().services;
-  const isForeground = useSyncExternalStore(appState.subscribe, appState.isForeground);
-  const isFocused = useIsFocused();
+  const { clock } = useRuntime().services;
+  const isScreenActive = useIsScreenActive();
   const [stream, setStream] = useState<CameraStream | null>(null);
   const [failure, setFailure] = useState<CameraFailure | null>(null);
   const [isUnusableCodeInView, setIsUnusableCodeInView] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const isCameraActive = isPermitted && isFocused && isForeground && failure === null;
+  const isCameraActive = isPermitted && isScreenActive && failure === null;
 
   useEffect(() => {
     if (!isCameraActive) {
