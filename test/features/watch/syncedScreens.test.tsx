@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { SAMPLE_START_MS } from '../../../dev/sampleData';
 import { createWatchRide, encodeSettingsMessage } from '../../../dev/sampleWatchMessages';
@@ -11,7 +11,8 @@ it('lists a ride from the watch at once, with its mark', async () => {
 
   await actAndSettle(() => receiveRide(app, createWatchRide(EARLIER_MS, 3)));
 
-  expect(screen.getByRole('button', { name: /3 laps.*Recorded on your watch/ })).toBeOnTheScreen();
+  const row = screen.getByRole('button', { name: /3 laps/ });
+  expect(within(row).getByLabelText('Recorded on your watch')).toBeOnTheScreen();
 });
 
 it('goes from the first run to Live when the watch sends its transponder', async () => {
