@@ -9,7 +9,7 @@ async function main(): Promise<void> {
     throw new Error('Usage: npm run replay -- FILE');
   }
   const bytes = await readFile(resolve(process.env.INIT_CWD ?? '.', path));
-  const result = await replayRecording(JSON.parse(new TextDecoder().decode(bytes)));
+  const result = await replayRecording(JSON.parse(new TextDecoder().decode(bytes)), console.warn);
   console.log(JSON.stringify(result, null, 2));
 }
 

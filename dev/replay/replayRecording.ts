@@ -1,23 +1,24 @@
 import { max } from 'd3-array';
 import { z } from 'zod';
 
+import { feedPassingSchema, feedTransponderIdSchema } from '../../src/core/feed/feedReply';
 import { loadRinkConfig } from '../../src/core/rinkConfig';
 import { selectLaps } from '../../src/core/storage/lapTable';
 import { roundToTenths } from '../../src/core/timing/format';
 import type { Lap } from '../../src/models/Lap';
 import { parseOrThrow } from '../../src/models/parseOrThrow';
-import { passingSchema } from '../../src/models/Passing';
 import { laneSchema, rinkLayoutSchema } from '../../src/models/RinkLayout';
 import { transponderIdSchema } from '../../src/models/Settings';
 import { launchHeadlessApp } from '../launchHeadlessApp';
+import { findRecordingWarnings } from './recordingWarnings';
 
 const recordingSchema = z
   .object({
-    transponderId: transponderIdSchema,
+    transponderId: feedTransponderIdSchema.pipe(transponderIdSchema),
     lane: laneSchema,
     finishLoopId: z.string(),
     layout: rinkLayoutSchema.default(() => loadRinkConfig().layout),
-    passings: z.array(passingSchema),
+    passings: z.array(feedPassingSchema),
   })
   .refine(({ layout, finishLoopId }) => layout.loops.some((loop) => loop.id === finishLoopId), {
     path: ['finishLoopId'],
@@ -33,8 +34,11 @@ function formatLap({ lane: _lane, ...lap }: Lap) {
 }
 
 /** Sends the recording through the real recorder, and reads the laps back from SQLite. */
-export async function replayRecording(input: unknown) {
+export async function replayRecording(input: unknown, onWarning?: (message: string) => void) {
   const { layout, passings, ...settings } = parseOrThrow(recordingSchema, input, 'The recording');
+  for (const message of findRecordingWarnings(passings, settings.transponderId, layout)) {
+    onWarning?.(message);
+  }
   const startMs = max(passings, (passing) => passing.timestampMs);
   const { runtime, services } = await launchHeadlessApp({ layout, settings, startMs });
 

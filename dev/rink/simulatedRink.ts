@@ -23,8 +23,6 @@ function sendJson(response: ServerResponse, status: number, body: unknown): void
   response.end(JSON.stringify(body));
 }
 
-export type SimulatedRink = ReturnType<typeof createSimulatedRink>;
-
 /** Serves the timing feed protocol. A cursor is an index into the log of passings. */
 export function createSimulatedRink(mode: RinkMode) {
   const log: Passing[] = [];
