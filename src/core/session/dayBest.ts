@@ -62,8 +62,8 @@ export function createDayBestTracker(
     midnightTimer.start(dayEndMs - nowMs, refresh);
     const storedLap = await rides
       .read((sql) => selectBestLapBetween(sql, dayStartMs, dayEndMs))
-      // A failed read keeps the last value; the next change reads again.
-      .catch(() => state.get().storedLap);
+      // A failed read keeps the same day's last value; the next change reads again.
+      .catch(() => (state.get().dayStartMs === dayStartMs ? state.get().storedLap : null));
     if (!dequal({ dayStartMs, storedLap }, state.get())) {
       setDayBest({ dayStartMs, storedLap });
     }

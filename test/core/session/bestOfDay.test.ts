@@ -49,6 +49,15 @@ describe('the best of the day', () => {
     expect(getBestMs(app)).toBeUndefined();
   });
 
+  it('is cleared at midnight when storage cannot be read', async () => {
+    const app = await launchAfterEarlierRide(33_000);
+    app.services.databases.setFailure(() => true);
+
+    await app.services.clock.advance(24 * 3_600_000);
+
+    expect(getBestMs(app)).toBeUndefined();
+  });
+
   it('leaves test rides out', async () => {
     const app = await launchAfterEarlierRide(45_000);
     app.runtime.settings.update({ testMode: true });
