@@ -47,13 +47,15 @@ async function skateInvalidLaps(page: Page): Promise<void> {
   await updateSettings(page, { lane: 'warmup' });
   await skateSession(page, [44_120, 42_870]);
   await page.evaluate(() => window.lapboard.skater.skateSections([10_000, 10_000, 10_000]));
-  await crossLoops(page, [['corner1Exit', 20_000]]);
   await crossLoops(page, [
+    ['corner1Exit', 20_000],
     ['corner2Entry', 10_000],
     ['corner2Exit', 10_000],
     ['finish', 11_340],
   ]);
-  await skateLaps(page, [812_450]);
+  await page.evaluate(() =>
+    window.lapboard.skater.skateSections([11_200, 12_450, 14_900, 773_900]),
+  );
   await page.evaluate(() => window.lapboard.clock.advance(1000));
   await updateSettings(page, { lane: 'inner' });
   await skateLaps(page, [152_300, 18_400, 35_940, 35_310]);
@@ -125,9 +127,10 @@ const detailScenarios: Scenario[] = [
   },
   {
     name: 'lap-detail-table',
+    query: createLayoutQuery(TWELVE_LOOP_LAYOUT),
     async prepare(page) {
-      await skateTwoSets(page);
-      await openSessionLap(page, 9);
+      await openRidePage(page, 'Laps', { lapCount: 4 });
+      await openLap(page, 4);
       await page.getByRole('list').evaluate((list) => list.parentElement?.scrollIntoView());
     },
   },
@@ -202,7 +205,7 @@ const tableScenarios: Scenario[] = [
       await openRidePage(page, 'Sections', { lapCount: 200 });
       await page.getByRole('radio', { name: 'Speed' }).click();
       await page.getByRole('button', { name: /^Lap 198,/ }).hover();
-      await page.mouse.wheel(290, 0);
+      await page.mouse.wheel(60, 0);
       await page.mouse.wheel(0, 400);
     },
   },

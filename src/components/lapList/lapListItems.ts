@@ -1,4 +1,4 @@
-import { max } from 'd3-array';
+import { max, median } from 'd3-array';
 
 import { groupIntervalSets, type IntervalSet, isRestLap } from '../../core/analysis/intervalSets';
 import { computeLapDeltaMs } from '../../core/analysis/lapComparison';
@@ -7,6 +7,9 @@ import type { Lap } from '../../models/Lap';
 
 /** Keeps the bars short in a ride whose laps are all within a few tenths. */
 const MIN_FULL_BAR_MS = 1000;
+
+/** Keeps a few slow warm-up laps from shrinking every other bar to a dot. */
+const MAX_FULL_BAR_MEDIAN_RATIO = 3;
 
 export interface LapRowData {
   lap: Lap;
@@ -21,6 +24,12 @@ export type LapListItem =
   | { key: string; type: 'set'; intervalSet: IntervalSet }
   | { key: string; type: 'laneChange'; firstLap: Lap };
 
+/** The delta at which a bar has its full length. */
+function computeFullBarMs(deltasMs: (number | null)[]): number {
+  const limitMs = (median(deltasMs) ?? 0) * MAX_FULL_BAR_MEDIAN_RATIO;
+  return Math.max(Math.min(max(deltasMs, (deltaMs) => deltaMs) ?? 0, limitMs), MIN_FULL_BAR_MS);
+}
+
 function createLapRows(laps: Lap[]): LapRowData[] {
   const bestLap = findBestLap(laps);
   const rows = laps.map((lap) => ({
@@ -28,11 +37,10 @@ function createLapRows(laps: Lap[]): LapRowData[] {
     deltaMs: computeLapDeltaMs(lap, bestLap),
     isRest: bestLap !== undefined && isRestLap(lap, bestLap),
   }));
-  const largestDeltaMs = max(rows, ({ deltaMs, isRest }) => (isRest ? null : deltaMs)) ?? 0;
-  const fullBarMs = Math.max(largestDeltaMs, MIN_FULL_BAR_MS);
+  const fullBarMs = computeFullBarMs(rows.map(({ deltaMs, isRest }) => (isRest ? null : deltaMs)));
   return rows.map((row) => ({
     ...row,
-    barFraction: row.deltaMs === null || row.isRest ? null : row.deltaMs / fullBarMs,
+    barFraction: row.deltaMs === null || row.isRest ? null : Math.min(row.deltaMs / fullBarMs, 1),
   }));
 }
 

@@ -11,10 +11,11 @@ import { Card } from '../Card';
 import { EmptyState } from '../EmptyState';
 import { SegmentedControl } from '../SegmentedControl';
 import { useOpenLap } from '../useOpenLap';
-import { LAP_COLUMN_WIDTH, type Metric, MIN_SECTION_COLUMN_WIDTH } from './TableCells';
+import type { Metric } from './TableCells';
 import { TableHeader } from './TableHeader';
 import { TableRow } from './TableRow';
 import { TableLegend, TableSummary } from './TableSummary';
+import { computeTableWidth } from './tableWidth';
 
 const METRICS: Metric[] = ['time', 'speed'];
 
@@ -31,7 +32,6 @@ function TableGrid({ record: { ride, laps }, metric }: { record: RideRecord; met
   const bestTimes = useMemo(() => computeBestSectionTimes({ laps }), [laps]);
   const newestFirst = useMemo(() => [...laps].reverse(), [laps]);
   const columns = { sections, bestTimes, metric, scrollX };
-  const width = LAP_COLUMN_WIDTH + sections.length * MIN_SECTION_COLUMN_WIDTH;
   return (
     <Animated.ScrollView
       horizontal
@@ -41,7 +41,7 @@ function TableGrid({ record: { ride, laps }, metric }: { record: RideRecord; met
       onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
         useNativeDriver: true,
       })}
-      contentContainerStyle={[styles.gridContent, { width }]}
+      contentContainerStyle={[styles.gridContent, { width: computeTableWidth(sections) }]}
     >
       <View style={styles.fill}>
         <TableHeader {...columns} />
@@ -75,9 +75,9 @@ export function SectionTable({ record }: { record: RideRecord }) {
     <View style={styles.page}>
       <TableSummary record={record} />
       <View style={styles.controls}>
-        <TableLegend />
+        <TableLegend sectionCount={record.ride.layout.sections.length} />
         <View style={styles.metric}>
-          <SegmentedControl
+          <SegmentedControl<Metric>
             label={t('laps.table.metric')}
             options={METRICS.map((value) => ({ value, label: t(`laps.table.${value}`) }))}
             value={metric}

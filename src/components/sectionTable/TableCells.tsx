@@ -10,11 +10,9 @@ import { useAppTheme } from '../../theme/theme';
 import { AppIcon } from '../AppIcon';
 import { Figure } from '../Figure';
 import { MINUTE_MS, RANK_ICONS } from '../lapLabels';
+import { LAP_COLUMN_WIDTH } from './tableWidth';
 
 export type Metric = 'time' | 'speed';
-
-export const LAP_COLUMN_WIDTH = 68;
-export const MIN_SECTION_COLUMN_WIDTH = 58;
 
 /** The largest font scale at which a figure fits its column. */
 export const MAX_FONT_SCALE = 1.4;
@@ -85,6 +83,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.sm,
     flex: 1,
     justifyContent: 'center',
+    marginHorizontal: 2,
     marginVertical: 3,
   },
   fastest: { position: 'absolute', top: -2 },

@@ -46,7 +46,7 @@ export function TableHeader({ sections, bestTimes, metric, scrollX }: TableColum
       <View style={styles.row}>
         <FixedCell scrollX={scrollX}>
           <CapsLabel maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} style={styles.caption}>
-            {t(metric === 'time' ? 'laps.table.time' : 'common.units.kmh')}
+            {t('laps.table.lap')}
           </CapsLabel>
         </FixedCell>
         {sections.map(({ id, name, kind }) => (
@@ -54,7 +54,6 @@ export function TableHeader({ sections, bestTimes, metric, scrollX }: TableColum
             <AppText
               variant="labelSmall"
               maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-              numberOfLines={3}
               isCentered
               style={styles.name}
             >
@@ -88,5 +87,5 @@ const styles = StyleSheet.create({
   header: { borderBottomWidth: 1 },
   row: { flexDirection: 'row', minHeight: 32 },
   caption: { marginTop: 'auto' },
-  name: { marginTop: 'auto', maxWidth: '100%', paddingHorizontal: 2, paddingTop: spacing.xs },
+  name: { marginTop: 'auto', maxWidth: '100%', paddingTop: spacing.xs },
 });

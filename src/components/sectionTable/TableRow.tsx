@@ -28,23 +28,20 @@ export const TableRow = memo(function TableRowView(props: TableRowProps) {
   const isValid = isValidLap(lap);
   const isSectionBest = ({ section, time }: SectionResult) => time === bestTimes.get(section.id);
 
-  function describeCell(value: string, details: (string | null | false)[]): string {
-    return details.some(Boolean)
-      ? t('laps.table.cell', { value, details: joinLabelParts(details) })
-      : value;
+  function describeMark(mark: string, isMarked: (result: SectionResult) => boolean): string | null {
+    const names = results.filter(isMarked).map(({ section }) => section.name);
+    return names.length > 0 ? t('laps.table.mark', { mark, names: names.join(', ') }) : null;
   }
 
+  // The figures as they are shown, then the meaning of the row's colours and icons.
   const label = joinLabelParts([
     t('common.lap', { index: lap.index }),
-    describeCell(formatLapTime(lap.durationMs), [describeLapStatus(lap)]),
-    ...results.map((result) =>
-      describeCell(result.time ? formatSectionValue(result.time, metric) : NO_VALUE, [
-        result.section.name,
-        !result.time && t('laps.table.notTimed'),
-        result.rank && t(`laps.rank.${result.rank}`),
-        isSectionBest(result) && t('laps.table.sectionBest'),
-      ]),
-    ),
+    formatLapTime(lap.durationMs),
+    ...results.map(({ time }) => (time ? formatSectionValue(time, metric) : NO_VALUE)),
+    describeLapStatus(lap),
+    describeMark(t('laps.rank.fastest'), ({ rank }) => rank === 'fastest'),
+    describeMark(t('laps.rank.slowest'), ({ rank }) => rank === 'slowest'),
+    describeMark(t('laps.table.sectionBest'), isSectionBest),
   ]);
   return (
     <Touchable

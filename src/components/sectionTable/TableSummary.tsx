@@ -14,6 +14,11 @@ import { Card } from '../Card';
 import { RANK_ICONS } from '../lapLabels';
 import { Stat, StatRow } from '../Stat';
 
+const MAX_LEGEND_FONT_SCALE = 1.15;
+
+/** On a small phone. With more sections, the legend shows that the table scrolls sideways. */
+const MAX_VISIBLE_SECTION_COUNT = 4;
+
 /** The ideal lap, and the average speed in the corners against that on the straights. */
 export function TableSummary({ record }: { record: RideRecord }) {
   const { t } = useTranslation();
@@ -36,13 +41,13 @@ export function TableSummary({ record }: { record: RideRecord }) {
         />
         <Stat
           testID="corner-speed"
-          label={t('laps.table.corners')}
+          label={t('laps.kind.corner')}
           value={cornerKmh === null ? null : formatSpeed(cornerKmh)}
           unit={t('common.units.kmh')}
         />
         <Stat
           testID="straight-speed"
-          label={t('laps.table.straights')}
+          label={t('laps.kind.straight')}
           value={straightKmh === null ? null : formatSpeed(straightKmh)}
           unit={t('common.units.kmh')}
         />
@@ -52,7 +57,7 @@ export function TableSummary({ record }: { record: RideRecord }) {
 }
 
 /** Screen readers skip it, since each row's label has the same words. */
-export function TableLegend() {
+export function TableLegend({ sectionCount }: { sectionCount: number }) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   return (
@@ -60,17 +65,33 @@ export function TableLegend() {
       {(['fastest', 'slowest'] as const).map((rank) => (
         <View key={rank} style={styles.legendItem}>
           <AppIcon name={RANK_ICONS[rank]} size={18} color={rank} />
-          <AppText variant="labelMedium" color={rank} maxFontSizeMultiplier={1.15}>
+          <AppText variant="labelMedium" color={rank} maxFontSizeMultiplier={MAX_LEGEND_FONT_SCALE}>
             {t(`laps.rank.${rank}`)}
           </AppText>
         </View>
       ))}
       <View style={styles.legendItem}>
         <View style={[styles.swatch, { backgroundColor: colors.primaryContainer }]} />
-        <AppText variant="labelMedium" color="onSurfaceVariant" maxFontSizeMultiplier={1.15}>
+        <AppText
+          variant="labelMedium"
+          color="onSurfaceVariant"
+          maxFontSizeMultiplier={MAX_LEGEND_FONT_SCALE}
+        >
           {t('laps.table.sectionBest')}
         </AppText>
       </View>
+      {sectionCount > MAX_VISIBLE_SECTION_COUNT && (
+        <View style={styles.legendItem}>
+          <AppIcon name="arrow-left-right" size={16} />
+          <AppText
+            variant="labelMedium"
+            color="onSurfaceVariant"
+            maxFontSizeMultiplier={MAX_LEGEND_FONT_SCALE}
+          >
+            {t('laps.table.sectionCount', { count: sectionCount })}
+          </AppText>
+        </View>
+      )}
     </View>
   );
 }

@@ -6,7 +6,7 @@ export const MAP_WIDTH = 350;
 export const MAP_HEIGHT = 200;
 
 /** Room outside the track for the end of the finish line. */
-export const MAP_MARGIN = 3;
+const MAP_MARGIN = 3;
 
 export interface Point {
   x: number;

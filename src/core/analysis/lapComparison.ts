@@ -45,14 +45,18 @@ export function computeSectionResults(
   });
 }
 
-/** Returns the section with the largest positive delta. The earlier section wins a tie. */
+/**
+ * Returns the section with the largest positive delta. The earlier section wins a tie. Null with
+ * fewer than two deltas, since there is then nothing to compare.
+ */
 export function findLargestLoss(
   results: SectionResult[],
 ): { section: Section; deltaMs: number } | null {
-  const losses = results.flatMap(({ section, deltaMs }) =>
-    deltaMs !== null && deltaMs > 0 ? [{ section, deltaMs }] : [],
+  const deltas = results.flatMap(({ section, deltaMs }) =>
+    deltaMs === null ? [] : [{ section, deltaMs }],
   );
-  return greatest(losses, (loss) => loss.deltaMs) ?? null;
+  const largest = greatest(deltas, ({ deltaMs }) => deltaMs);
+  return largest && largest.deltaMs > 0 && deltas.length >= 2 ? largest : null;
 }
 
 /** Returns the loops that have no passing within `lap`, in skating order. */

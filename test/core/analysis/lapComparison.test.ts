@@ -61,6 +61,12 @@ describe('findLargestLoss', () => {
     });
   });
 
+  it('is null when only one section has a delta', () => {
+    const results = compareLaps([9000, 9000, 9000, 9000], [8500, 8500, 8500, 8500]);
+
+    expect(findLargestLoss(results.slice(0, 1))).toBeNull();
+  });
+
   it('is null when no section is slower', () => {
     expect(
       findLargestLoss(compareLaps([8500, 8400, 8500, 8500], [8500, 8500, 8500, 8500])),

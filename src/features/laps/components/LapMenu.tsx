@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '../../../components/ActionButton';
 import { AppDialog } from '../../../components/AppDialog';
+import { Card } from '../../../components/Card';
 import { IconAction } from '../../../components/IconAction';
 import { ListRow } from '../../../components/ListRow';
 import { isValidLap } from '../../../core/timing/laps';
@@ -33,23 +34,24 @@ export function LapMenu({ rideId, lap }: { rideId: string; lap: Lap }) {
         onDismiss={closeMenu}
         actions={<ActionButton variant="text" label={t('common.cancel')} onPress={closeMenu} />}
       >
-        <View style={styles.items}>
+        <Card color="surfaceVariant" style={styles.items}>
           <ListRow
             icon={isExcluded ? 'restore' : 'cancel'}
             title={t(`laps.exclusion.${action}`)}
             description={t(`laps.exclusion.${action}Hint`)}
+            iconColor="primary"
             trailing={null}
             onPress={() => {
               closeMenu();
               setExcluded(!isExcluded);
             }}
           />
-        </View>
+        </Card>
       </AppDialog>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  items: { marginHorizontal: spacing.sm },
+  items: { marginHorizontal: spacing.base, padding: 0 },
 });
