@@ -4,9 +4,9 @@ import { after, before, it } from 'node:test';
 import type { Page } from 'playwright-core';
 
 import { downloadBackup, openBackupScreen, uploadBackup } from '../../dev/browser/backupActions';
-import { openTab, pressButton, updateSettings } from '../../dev/browser/pageActions';
+import { openLinkedApp } from '../../dev/browser/openLinkedApp';
+import { openTab, pressButton } from '../../dev/browser/pageActions';
 import { type PreviewHost, startPreviewHost } from '../../dev/browser/previewHost';
-import { LINKED_SETTINGS } from '../../dev/sampleData';
 
 let host: PreviewHost;
 
@@ -16,25 +16,19 @@ before(async () => {
 
 after(() => host.close());
 
-async function openLinkedApp(query: Record<string, string> = {}): Promise<Page> {
-  const page = await host.openApp({ feed: 'scripted', ...query });
-  await updateSettings(page, LINKED_SETTINGS);
-  return page;
-}
-
 /** Returns the text of each rendered row of Rides. */
 async function readRideRows(page: Page): Promise<string[]> {
-  await page.getByRole('button', { name: /9 January/ }).waitFor();
+  await page.getByRole('button', { name: /8 January/ }).waitFor();
   return page.getByRole('button', { name: /January/ }).allInnerTexts();
 }
 
 it('shows the same rides on a new device after a downloaded backup is restored', async () => {
-  const source = await openLinkedApp({ seed: 'season' });
+  const source = await openLinkedApp(host, { seed: 'season' });
   await openTab(source, 'Rides');
   const expectedRows = await readRideRows(source);
   await openBackupScreen(source);
   const bytes = await downloadBackup(source);
-  const target = await openLinkedApp();
+  const target = await openLinkedApp(host);
   await openBackupScreen(target);
 
   await uploadBackup(target, bytes);
@@ -45,7 +39,7 @@ it('shows the same rides on a new device after a downloaded backup is restored',
 });
 
 it('names the cause when the chosen file is not a backup', async () => {
-  const page = await openLinkedApp();
+  const page = await openLinkedApp(host);
   await openBackupScreen(page);
 
   await uploadBackup(page, Buffer.from('Lap,Time\n1,35.20\n'));
