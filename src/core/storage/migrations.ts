@@ -85,9 +85,11 @@ export async function readSchemaVersion(sql: SqlExecutor): Promise<number> {
   return row?.user_version ?? 0;
 }
 
-/** Enables foreign keys and applies each missing migration in a transaction of its own. */
+/** Configures the connection, and applies each missing migration in a transaction of its own. */
 export async function migrateDatabase(sql: SqlExecutor): Promise<void> {
   await sql.execute('PRAGMA foreign_keys = ON');
+  // Android has no default directory for SQLite's temporary files.
+  await sql.execute('PRAGMA temp_store = MEMORY');
   const storedVersion = await readSchemaVersion(sql);
   if (storedVersion > SCHEMA_VERSION) {
     throw new Error(`Database version ${storedVersion} is newer than version ${SCHEMA_VERSION}`);
