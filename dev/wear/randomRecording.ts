@@ -1,10 +1,12 @@
 import { range } from 'd3-array';
 import { randomLcg } from 'd3-random';
 
+import { formatTransponderId } from '../../src/core/transponder/transponderId';
 import type { Passing } from '../../src/models/Passing';
 import { laneSchema, type RinkLayout } from '../../src/models/RinkLayout';
 import { SAMPLE_START_MS, SAMPLE_TRANSPONDER_ID } from '../sampleData';
 
+const PRINTED_TRANSPONDER_ID = formatTransponderId(SAMPLE_TRANSPONDER_ID);
 const MAX_LOOP_COUNT = 16;
 const FAULT_PROBABILITY = 0.06;
 const MAX_DELAY_MS = 90_000;
@@ -55,7 +57,7 @@ function createPassings(random: Random, loopCount: number): Passing[] {
     return range(loopCount).map((loopIndex) => {
       timestampMs += sectionMs * (0.9 + 0.2 * random());
       return {
-        transponderId: SAMPLE_TRANSPONDER_ID,
+        transponderId: lapIndex % 2 === 0 ? SAMPLE_TRANSPONDER_ID : PRINTED_TRANSPONDER_ID,
         loopId: `loop${loopIndex}`,
         timestampMs,
         passingId: `${lapIndex}-${loopIndex}`,
@@ -86,7 +88,7 @@ export function createRandomRecording(seed: number) {
   const random = randomLcg(seed);
   const loopCount = 1 + (seed % MAX_LOOP_COUNT);
   return {
-    transponderId: SAMPLE_TRANSPONDER_ID,
+    transponderId: PRINTED_TRANSPONDER_ID,
     lane: laneSchema.options[pickIndex(random, laneSchema.options.length)],
     finishLoopId: `loop${pickIndex(random, loopCount)}`,
     layout: createLayout(random, loopCount),
