@@ -6,6 +6,8 @@ import type { ColorName } from '../theme/colors';
 import { useAppTheme } from '../theme/theme';
 
 export interface AppTextProps extends ComponentProps<typeof Text> {
+  /** On Android, only View maps it. Text needs `accessibilityLiveRegion`. */
+  'aria-live'?: never;
   variant?: `${MD3TypescaleKey}`;
   color?: ColorName;
   isCentered?: boolean;

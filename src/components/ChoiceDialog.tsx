@@ -26,7 +26,7 @@ export function ChoiceDialog<Value extends string>(props: ChoiceDialogProps<Valu
       onDismiss={onDismiss}
       actions={<ActionButton variant="text" label={t('common.cancel')} onPress={onDismiss} />}
     >
-      <View role="radiogroup" aria-label={title} style={styles.options}>
+      <View collapsable={false} role="radiogroup" aria-label={title} style={styles.options}>
         {options.map((option) => (
           <ListRow
             key={option.value}

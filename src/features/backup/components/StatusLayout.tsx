@@ -20,7 +20,7 @@ export function StatusLayout({ oval, title, text, actions, children }: StatusLay
         {oval}
         <AppText
           role="heading"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="titleLarge"
           maxFontSizeMultiplier={1.5}
           isCentered

@@ -55,7 +55,7 @@ export function PairedStrap() {
         <AppText variant="titleLarge" isCentered>
           {strapName ?? t('heartRate.unnamedStrap')}
         </AppText>
-        <View aria-live="polite" style={styles.row}>
+        <View collapsable={false} aria-live="polite" style={styles.row}>
           {isLive && <AppIcon name="check-circle" size={18} color="fastest" />}
           <AppText
             variant="titleMedium"

@@ -31,7 +31,7 @@ function SearchHeading({ step }: { step: PairingStep }) {
   }
   const key = step.status === 'connecting' ? 'connecting' : 'found';
   return (
-    <View aria-live="polite" style={styles.heading}>
+    <View collapsable={false} aria-live="polite" style={styles.heading}>
       <AppText variant="titleLarge">{t(`heartRate.search.${key}`)}</AppText>
       <AppText variant="bodyLarge" color="onSurfaceVariant">
         {t(`heartRate.search.${key}Text`)}

@@ -98,7 +98,7 @@ export function LapSections({ results, lane }: { results: SectionResult[]; lane:
           </CapsLabel>
         )}
       </View>
-      <View role="list">
+      <View collapsable={false} role="list">
         {results.map((result) => (
           <SectionRow
             key={result.section.id}

@@ -22,7 +22,7 @@ export function StatusChip() {
   const status = useAtomValue(liveStatusAtom);
   const { icon, color } = APPEARANCES[status];
   return (
-    <View aria-live="polite" style={styles.shrink}>
+    <View collapsable={false} aria-live="polite" style={styles.shrink}>
       <Chip>
         <AppIcon name={icon} size={16} color={color} />
         <AppText

@@ -50,7 +50,7 @@ export function NoteField({ note, isSaveFailing, onChange, onBlur }: NoteFieldPr
         </AppText>
       </View>
       {isRejected && (
-        <AppText role="alert" aria-live="polite" color="slowest">
+        <AppText role="alert" accessibilityLiveRegion="polite" color="slowest">
           {t('rides.note.tooLong', { ...lengths, length: rejectedLength })}
         </AppText>
       )}

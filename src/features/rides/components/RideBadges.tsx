@@ -35,7 +35,7 @@ export function RideBadges({ ride: { isTest, needsBackfill, recordedBy } }: Ride
   return (
     <>
       {recordedBy !== 'phone' && (
-        <View role="img" aria-label={t(`rides.recordedBy.${recordedBy}`)}>
+        <View collapsable={false} role="img" aria-label={t(`rides.recordedBy.${recordedBy}`)}>
           <AppIcon name="watch" size={18} />
         </View>
       )}

@@ -51,7 +51,12 @@ export const RideRow = memo((props: RideRowProps) => {
           color={isSelected ? 'primary' : 'outline'}
         />
       )}
-      <View role="img" aria-label={format(startedAt, 'EEEE d MMMM')} style={styles.date}>
+      <View
+        collapsable={false}
+        role="img"
+        aria-label={format(startedAt, 'EEEE d MMMM')}
+        style={styles.date}
+      >
         <Figure value={format(startedAt, 'd')} size={26} />
         <CapsLabel maxFontSizeMultiplier={1.2}>{format(startedAt, 'EEE')}</CapsLabel>
       </View>
@@ -64,6 +69,7 @@ export const RideRow = memo((props: RideRowProps) => {
       </View>
       <View style={styles.result}>
         <View
+          collapsable={false}
           role="img"
           aria-label={t(isSeasonBest ? 'rides.list.seasonBest' : 'rides.list.bestLap', {
             time: bestLapTime ?? t('rides.noValue'),

@@ -22,7 +22,12 @@ function Star({ isFilled, size }: { isFilled: boolean; size: number }) {
 export function StarRating({ iceQuality, size }: { iceQuality: number; size: number }) {
   const { t } = useTranslation();
   return (
-    <View role="img" aria-label={t('rides.ice.rating', { iceQuality })} style={styles.stars}>
+    <View
+      collapsable={false}
+      role="img"
+      aria-label={t('rides.ice.rating', { iceQuality })}
+      style={styles.stars}
+    >
       {STAR_COUNTS.map((count) => (
         <Star key={count} isFilled={count <= iceQuality} size={size} />
       ))}
@@ -41,7 +46,12 @@ export function StarRatingInput({ iceQuality, onChange }: StarRatingInputProps) 
     <View>
       <CapsLabel>{t('rides.ice.label')}</CapsLabel>
       <View style={styles.inputRow}>
-        <View role="radiogroup" aria-label={t('rides.ice.label')} style={styles.stars}>
+        <View
+          collapsable={false}
+          role="radiogroup"
+          aria-label={t('rides.ice.label')}
+          style={styles.stars}
+        >
           {STAR_COUNTS.map((count) => (
             <Touchable
               key={count}

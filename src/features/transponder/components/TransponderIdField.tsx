@@ -89,7 +89,7 @@ export function TransponderIdField({ form, onSubmit }: TransponderIdFieldProps) 
       </View>
       <AppText
         role={visibleError ? 'alert' : undefined}
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         color={visibleError ? 'slowest' : 'onSurfaceVariant'}
         style={styles.message}
       >
@@ -114,9 +114,7 @@ const styles = StyleSheet.create({
     letterSpacing: 2,
     minHeight: touchTarget.standard,
     minWidth: 0,
-    // The box shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
+
     padding: 0,
   },
   placeholder: { fontFamily: fontFamily.regular },

@@ -47,7 +47,7 @@ export function WatchStatusCard({ presence, hasProblem }: WatchStatusCardProps) 
         isConnected={presence === 'nearby' || presence === 'appMissing'}
         isAppOnWatch={isPaired}
       />
-      <View aria-live="polite" style={styles.text}>
+      <View collapsable={false} aria-live="polite" style={styles.text}>
         <AppText variant="titleLarge" isCentered>
           {t(hasProblem ? 'watch.unfinished' : `watch.presence.${presence ?? 'checking'}`)}
         </AppText>
