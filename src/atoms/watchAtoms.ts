@@ -1,5 +1,6 @@
 import { atom } from 'jotai/vanilla';
 
+import { isWatchPaired } from '../core/device/WatchTransport';
 import type { RejectionReason } from '../core/watch/protocol';
 import { listLaterWatchEdits } from '../core/watch/sharedSettings';
 import { createRuntimeAtom, settingsAtom } from './runtimeAtoms';
@@ -19,7 +20,7 @@ export const watchProblemAtom = atom((get): WatchProblem | null => {
     return 'saveFailed';
   }
   // Advice about a refused payload is of no use once the watch, or its app, is gone.
-  const isPaired = ['nearby', 'outOfRange'].includes(get(watchPresenceAtom) ?? 'none');
+  const isPaired = isWatchPaired(get(watchPresenceAtom));
   const rejectionReason = isPaired ? get(syncRecordAtom).rejectionReason : null;
   return rejectionReason ?? (get(manualSyncAtom) === 'unanswered' ? 'noAnswer' : null);
 });

@@ -4,7 +4,7 @@ import { NO_VALUE } from '../core/timing/format';
 import { fontFamily } from '../theme/typography';
 import { AppText, type AppTextProps } from './AppText';
 
-const LINE_HEIGHT_RATIO = 1.2;
+export const LINE_HEIGHT_RATIO = 1.2;
 
 /** Text of this size is already large, so the system's font scale does not enlarge a figure past it. */
 const MAX_SCALED_SIZE = 32;

@@ -1,34 +1,11 @@
 import type { SpeedRank } from '../core/analysis/sectionSpeeds';
 import { i18n } from '../core/i18n/i18n';
-import { formatDelta, formatLapTime, formatSpeed } from '../core/timing/format';
 import { isValidLap } from '../core/timing/laps';
 import type { Lap } from '../models/Lap';
 import type { ColorName } from '../theme/colors';
 import type { IconName } from './AppIcon';
 
-export const MINUTE_MS = 60_000;
-
 export const RANK_ICONS: Record<SpeedRank, IconName> = { fastest: 'menu-up', slowest: 'menu-down' };
-
-/** From a minute on, `text` has the form `1:24.30`, which takes no unit. */
-function appendSecondsUnit(text: string, durationMs: number): string {
-  return Math.abs(durationMs) < MINUTE_MS ? i18n.t('laps.seconds', { value: text }) : text;
-}
-
-/** `8.52 s`, `1:24.30` */
-export function formatTimeWithUnit(durationMs: number): string {
-  return appendSecondsUnit(formatLapTime(durationMs), durationMs);
-}
-
-/** `+0.84 s`, `+1:05.20` */
-export function formatDeltaWithUnit(deltaMs: number): string {
-  return appendSecondsUnit(formatDelta(deltaMs), deltaMs);
-}
-
-/** `42.2 km/h` */
-export function formatSpeedWithUnit(kmh: number): string {
-  return i18n.t('laps.speed', { value: formatSpeed(kmh) });
-}
 
 /** False when the lap's time does not belong to one lap's distance. */
 export function hasMeaningfulSpeed(lap: Lap): boolean {

@@ -2,7 +2,11 @@ import { z } from 'zod';
 
 import { timestampSchema } from './Passing';
 
-export const bpmSchema = z.int().min(30).max(240);
+const bpmSchema = z.int().min(30).max(240);
+
+export function isPlausibleBpm(bpm: number): boolean {
+  return bpmSchema.safeParse(bpm).success;
+}
 
 export const heartRateSampleSchema = z.object({
   timestampMs: timestampSchema,

@@ -25,7 +25,10 @@ async function skateOffline(page: Page): Promise<void> {
   await advanceClock(page, 41_700);
 }
 
-function createBarrierScenarios(name: string, prepare?: (page: Page) => Promise<void>): Scenario[] {
+function createFullscreenScenarios(
+  name: string,
+  prepare?: (page: Page) => Promise<void>,
+): Scenario[] {
   return [false, true].map((isLandscape) => ({
     name: `barrier-${name}-${isLandscape ? 'landscape' : 'portrait'}`,
     isLandscape,
@@ -107,8 +110,8 @@ export const liveScenarios: Scenario[] = [
     },
   },
   { name: 'live-dialog-lane', prepare: (page) => pressButton(page, /Change lane/) },
-  ...createBarrierScenarios('waiting'),
-  ...createBarrierScenarios('running', skateIntoLap),
-  ...createBarrierScenarios('best-lap', skateBestLap),
-  ...createBarrierScenarios('offline', skateOffline),
+  ...createFullscreenScenarios('waiting'),
+  ...createFullscreenScenarios('running', skateIntoLap),
+  ...createFullscreenScenarios('best-lap', skateBestLap),
+  ...createFullscreenScenarios('offline', skateOffline),
 ];

@@ -2,7 +2,8 @@ import { line } from 'd3-shape';
 import { memo } from 'react';
 import { Path } from 'react-native-svg';
 
-import type { Point, Polyline } from '../../core/rides/downsample';
+import type { Polyline } from '../../core/rides/downsample';
+import type { Point } from '../../models/Point';
 import type { ColorName } from '../../theme/colors';
 import { useAppTheme } from '../../theme/theme';
 import type { Scale } from './chartScales';

@@ -1,8 +1,8 @@
 import { type PropsWithChildren, useRef } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
-import { AXIS_WIDTH, createXScale } from './chartScales';
-import { useLayoutWidth } from './useLayoutWidth';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { AXIS_WIDTH, createXScale, INITIAL_PLOT_SIZE } from './chartScales';
 
 /** Below Android's 8 dp, at which the scroll view takes a vertical drag. */
 const DRAG_THRESHOLD = 6;
@@ -26,7 +26,7 @@ interface ChartScrubberProps extends PropsWithChildren {
  */
 export function ChartScrubber(props: ChartScrubberProps) {
   const { label, xDomain, selectedX, valueText, onSelect, onStep, children } = props;
-  const { width, onLayout } = useLayoutWidth();
+  const { width, onLayout } = useLayoutSize(INITIAL_PLOT_SIZE);
   const touchStart = useRef({ pageX: 0, pageY: 0 });
   const xScale = createXScale(xDomain, width);
 

@@ -3,13 +3,20 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 
-import type { Point } from '../../core/rides/downsample';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import type { Point } from '../../models/Point';
 import type { ColorName } from '../../theme/colors';
 import { useAppTheme } from '../../theme/theme';
 import { Figure } from '../Figure';
 import { ChartLine, type Series } from './ChartLine';
-import { AXIS_WIDTH, computeTicks, computeYDomain, createXScale, PLOT_INSET } from './chartScales';
-import { useLayoutWidth } from './useLayoutWidth';
+import {
+  AXIS_WIDTH,
+  computeTicks,
+  computeYDomain,
+  createXScale,
+  INITIAL_PLOT_SIZE,
+  PLOT_INSET,
+} from './chartScales';
 
 const TICK_LABEL_HEIGHT = 20;
 const MARKER_RADIUS = 5;
@@ -32,7 +39,7 @@ export function LineChart(props: LineChartProps) {
   const { seriesList, xDomain, minYSpan, height, isInverted, cursorX, marker } = props;
   const [minX, maxX] = xDomain;
   const { colors } = useAppTheme();
-  const { width, onLayout } = useLayoutWidth();
+  const { width, onLayout } = useLayoutSize(INITIAL_PLOT_SIZE);
   const xScale = useMemo(() => createXScale([minX, maxX], width), [minX, maxX, width]);
   const yScale = useMemo(() => {
     const values = seriesList.flatMap(({ polylines }) => polylines.flat().map(({ y }) => y));

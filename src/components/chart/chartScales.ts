@@ -7,6 +7,8 @@ export const PLOT_INSET = 6;
 /** The width of the value axis to the left of the plot. */
 export const AXIS_WIDTH = 32;
 
+/** A plot's size on a common phone, which is used until the first layout. */
+export const INITIAL_PLOT_SIZE = { width: 300, height: 100 };
 const TICK_COUNT_HINT = 3;
 const MAX_TICK_COUNT = 4;
 

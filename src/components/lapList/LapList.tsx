@@ -2,11 +2,11 @@ import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type ListRenderItemInfo, StyleSheet } from 'react-native';
 
+import { useOpenLap } from '../../hooks/useOpenLap';
 import type { Lap } from '../../models/Lap';
 import type { RideRecord } from '../../models/Ride';
 import { spacing } from '../../theme/spacing';
 import { EmptyState } from '../EmptyState';
-import { useOpenLap } from '../useOpenLap';
 import { LaneChangeRow, LapTotalsCard, SetHeading } from './LapListHeadings';
 import { createLapListItems, type LapListItem } from './lapListItems';
 import { LapRow } from './LapRow';
@@ -48,8 +48,10 @@ export function LapList({ record: { ride, laps } }: { record: RideRecord }) {
   if (laps.length > 0) {
     return <LapItems rideId={ride.id} laps={laps} />;
   }
-  const key = ride.state === 'active' ? 'laps.noLaps' : 'laps.emptyRide';
-  return <EmptyState icon="flag-checkered" title={t(`${key}.title`)} text={t(`${key}.text`)} />;
+  const emptyKey = ride.state === 'active' ? 'laps.noLaps' : 'laps.emptyRide';
+  return (
+    <EmptyState icon="flag-checkered" title={t(`${emptyKey}.title`)} text={t(`${emptyKey}.text`)} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -9,15 +9,15 @@ import { spacing } from '../../theme/spacing';
 import { AppIcon } from '../AppIcon';
 import { AppText } from '../AppText';
 import { CapsLabel } from '../CapsLabel';
-import { Card } from '../Card';
-import { Stat, StatRow } from '../Stat';
+import { HeadingRow } from '../HeadingRow';
+import { Stat, StatCard } from '../Stat';
 
 export function LapTotalsCard({ laps }: { laps: Lap[] }) {
   const { t } = useTranslation();
   const { lapCount, bestLapMs, distanceM } = computeLapTotals(laps);
   return (
-    <Card style={styles.totals}>
-      <StatRow>
+    <View style={styles.totals}>
+      <StatCard>
         <Stat testID="lap-count" label={t('laps.list.laps')} value={String(lapCount)} />
         <Stat
           testID="lap-best"
@@ -31,8 +31,8 @@ export function LapTotalsCard({ laps }: { laps: Lap[] }) {
           value={formatKilometres(distanceM)}
           unit={t('common.units.km')}
         />
-      </StatRow>
-    </Card>
+      </StatCard>
+    </View>
   );
 }
 
@@ -45,7 +45,7 @@ export function SetHeading({ intervalSet }: { intervalSet: IntervalSet }) {
     average: formatLapTime(intervalSet.averageMs),
   };
   return (
-    <View
+    <HeadingRow
       accessible
       role="heading"
       aria-label={t('laps.list.setSummary', values)}
@@ -53,7 +53,7 @@ export function SetHeading({ intervalSet }: { intervalSet: IntervalSet }) {
     >
       <CapsLabel color="primary">{t('laps.list.set', values)}</CapsLabel>
       <AppText color="onSurfaceVariant">{t('laps.list.setTimes', values)}</AppText>
-    </View>
+    </HeadingRow>
   );
 }
 
@@ -71,13 +71,9 @@ export function LaneChangeRow({ firstLap }: { firstLap: Lap }) {
 }
 
 const styles = StyleSheet.create({
-  totals: { marginBottom: spacing.sm, paddingVertical: spacing.md },
+  totals: { marginBottom: spacing.sm },
   set: {
-    alignItems: 'baseline',
     columnGap: spacing.md,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
     paddingBottom: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingTop: spacing.md,

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,16 +11,9 @@ import { useAppTheme } from '../../theme/theme';
 import { AppIcon } from '../AppIcon';
 import { AppText } from '../AppText';
 import { Figure } from '../Figure';
-import {
-  describeLapStatus,
-  formatDeltaWithUnit,
-  formatSpeedWithUnit,
-  getLapColor,
-  hasMeaningfulSpeed,
-  joinLabelParts,
-  MINUTE_MS,
-} from '../lapLabels';
+import { describeLapStatus, getLapColor, hasMeaningfulSpeed, joinLabelParts } from '../lapLabels';
 import { Touchable } from '../Touchable';
+import { formatDeltaWithUnit, formatSpeedWithUnit } from '../unitLabels';
 import type { LapRowData } from './lapListItems';
 
 function DeltaBar({ fraction }: { fraction: number }) {
@@ -97,7 +91,7 @@ export const LapRow = memo(function LapRowView({ onPress, ...row }: LapRowProps)
       <View style={styles.columns}>
         <Figure
           value={formatLapTime(lap.durationMs)}
-          size={lap.durationMs < MINUTE_MS ? 26 : 21}
+          size={lap.durationMs < millisecondsInMinute ? 26 : 21}
           color={getLapColor(lap)}
           style={styles.time}
         />

@@ -4,17 +4,18 @@ import { Animated, FlatList, StyleSheet, View } from 'react-native';
 
 import { computeBestSectionTimes } from '../../core/analysis/sectionBests';
 import { orderSections } from '../../core/timing/layout';
+import { useOpenLap } from '../../hooks/useOpenLap';
 import type { Lap } from '../../models/Lap';
 import type { RideRecord } from '../../models/Ride';
 import { spacing } from '../../theme/spacing';
 import { Card } from '../Card';
 import { EmptyState } from '../EmptyState';
 import { SegmentedControl } from '../SegmentedControl';
-import { useOpenLap } from '../useOpenLap';
 import type { Metric } from './TableCells';
 import { TableHeader } from './TableHeader';
+import { TableLegend } from './TableLegend';
 import { TableRow } from './TableRow';
-import { TableLegend, TableSummary } from './TableSummary';
+import { TableSummary } from './TableSummary';
 import { computeTableWidth } from './tableWidth';
 
 const METRICS: Metric[] = ['time', 'speed'];

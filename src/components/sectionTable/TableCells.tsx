@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { PropsWithChildren } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
@@ -9,7 +10,7 @@ import { radius, spacing } from '../../theme/spacing';
 import { useAppTheme } from '../../theme/theme';
 import { AppIcon } from '../AppIcon';
 import { Figure } from '../Figure';
-import { MINUTE_MS, RANK_ICONS } from '../lapLabels';
+import { RANK_ICONS } from '../lapLabels';
 import { LAP_COLUMN_WIDTH } from './tableWidth';
 
 export type Metric = 'time' | 'speed';
@@ -51,7 +52,7 @@ interface ValueCellProps {
 
 export function ValueCell({ time, metric, color, rank, isHighlighted }: ValueCellProps) {
   const { colors } = useAppTheme();
-  const isLong = metric === 'time' && time !== null && time.durationMs >= MINUTE_MS;
+  const isLong = metric === 'time' && time !== null && time.durationMs >= millisecondsInMinute;
   return (
     <View style={[styles.section, isHighlighted && { backgroundColor: colors.primaryContainer }]}>
       <Figure

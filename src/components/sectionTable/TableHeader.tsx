@@ -7,7 +7,8 @@ import { spacing } from '../../theme/spacing';
 import { useAppTheme } from '../../theme/theme';
 import { AppText } from '../AppText';
 import { CapsLabel } from '../CapsLabel';
-import { formatSpeedWithUnit, formatTimeWithUnit, joinLabelParts } from '../lapLabels';
+import { joinLabelParts } from '../lapLabels';
+import { formatSpeedWithUnit, formatTimeWithUnit } from '../unitLabels';
 import { FixedCell, type Metric, SectionCell, ValueCell } from './TableCells';
 
 const MAX_HEADER_FONT_SCALE = 1.15;

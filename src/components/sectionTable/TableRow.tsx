@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +11,7 @@ import { spacing, touchTarget } from '../../theme/spacing';
 import { useAppTheme } from '../../theme/theme';
 import { AppIcon } from '../AppIcon';
 import { Figure } from '../Figure';
-import { describeLapStatus, getLapColor, joinLabelParts, MINUTE_MS } from '../lapLabels';
+import { describeLapStatus, getLapColor, joinLabelParts } from '../lapLabels';
 import { Touchable } from '../Touchable';
 import { FixedCell, formatSectionValue, MAX_FONT_SCALE, ValueCell } from './TableCells';
 import type { TableColumns } from './TableHeader';
@@ -62,7 +63,7 @@ export const TableRow = memo(function TableRowView(props: TableRowProps) {
         </View>
         <Figure
           value={formatLapTime(lap.durationMs)}
-          size={lap.durationMs < MINUTE_MS ? 17 : 13}
+          size={lap.durationMs < millisecondsInMinute ? 17 : 13}
           color={getLapColor(lap)}
           maxFontSizeMultiplier={1.1}
         />

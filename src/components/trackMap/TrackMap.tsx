@@ -8,7 +8,7 @@ import type { RinkLayout, Section } from '../../models/RinkLayout';
 import type { ColorName } from '../../theme/colors';
 import { useAppTheme } from '../../theme/theme';
 import { fontFamily } from '../../theme/typography';
-import { MAP_HEIGHT, MAP_WIDTH } from './oval';
+import { MAP_ASPECT_RATIO, MAP_HEIGHT, MAP_WIDTH } from './oval';
 import { computeTrackGeometry } from './trackGeometry';
 
 const FINISH_LINE_WIDTH = 3;
@@ -84,6 +84,6 @@ export function TrackMap(props: TrackMapProps) {
 }
 
 const styles = StyleSheet.create({
-  map: { aspectRatio: MAP_WIDTH / MAP_HEIGHT, width: '100%' },
+  map: { aspectRatio: MAP_ASPECT_RATIO, width: '100%' },
   infield: { alignItems: 'center', justifyContent: 'center' },
 });

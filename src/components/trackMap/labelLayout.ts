@@ -1,4 +1,5 @@
-import { locateOffset, movePoint, type Oval, type Point } from './oval';
+import type { Point } from '../../models/Point';
+import { locateOffset, movePoint, type Oval } from './oval';
 import type { SectionRange } from './sectionRanges';
 
 /** The space that a speed such as `42.3` needs, with its margin, per unit of font size. */

@@ -1,17 +1,15 @@
 import { pairs } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 
+import type { Point } from '../../models/Point';
+
 /** The size of the map's coordinate system. One unit is about 1 dp on a phone. */
 export const MAP_WIDTH = 350;
 export const MAP_HEIGHT = 200;
+export const MAP_ASPECT_RATIO = MAP_WIDTH / MAP_HEIGHT;
 
 /** Room outside the track for the end of the finish line. */
 const MAP_MARGIN = 3;
-
-export interface Point {
-  x: number;
-  y: number;
-}
 
 /**
  * The track's centre line. An `offset` is a length along it, anticlockwise from the entry of the

@@ -1,6 +1,7 @@
 import { sum } from 'd3-array';
 
 import { orderSections } from '../../core/timing/layout';
+import { splitIntoRuns } from '../../core/util/runs';
 import { type RinkLayout, type Section, sortLoops } from '../../models/RinkLayout';
 import { convertFractionToOffset, type Oval } from './oval';
 
@@ -15,15 +16,8 @@ export interface SectionRange {
 /** Splits the ring into runs of one kind. The first run holds the layout's first corner section. */
 function groupSectionsByKind(layout: RinkLayout): Section[][] {
   const sections = orderSections(layout, sortLoops(layout)[0]!.id);
-  const runs: Section[][] = [];
-  for (const section of sections) {
-    const lastRun = runs.at(-1);
-    if (lastRun?.[0]?.kind === section.kind) {
-      lastRun.push(section);
-    } else {
-      runs.push([section]);
-    }
-  }
+  const runs = splitIntoRuns(sections, (previous, next) => next.kind !== previous.kind);
+
   const firstKind = sections[0]?.kind;
   const isFirstLoopInsideRun = runs.length > 1 && firstKind === sections.at(-1)?.kind;
   if (isFirstLoopInsideRun) {

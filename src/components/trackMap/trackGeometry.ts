@@ -1,6 +1,7 @@
+import type { Point } from '../../models/Point';
 import type { RinkLayout, Section } from '../../models/RinkLayout';
 import { computeLabelCenters, getLabelSize, type LabelSize } from './labelLayout';
-import { createCrossingPath, createOval, createTrackPath, type Point } from './oval';
+import { createCrossingPath, createOval, createTrackPath } from './oval';
 import { computeSectionRanges } from './sectionRanges';
 
 /** The gap between two sections, which marks a loop. */

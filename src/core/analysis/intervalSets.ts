@@ -3,6 +3,7 @@ import { sum } from 'd3-array';
 import type { Lap } from '../../models/Lap';
 import { truncateToHundredths } from '../timing/format';
 import { findBestLap, isValidLap } from '../timing/laps';
+import { splitIntoRuns } from '../util/runs';
 
 const REST_LAP_FACTOR = 1.5;
 const MIN_SET_LAP_COUNT = 2;
@@ -26,16 +27,8 @@ export function groupIntervalSets(laps: Lap[]): IntervalSet[] {
   if (!bestLap) {
     return [];
   }
-  const runs: Lap[][] = [];
-  for (const lap of laps.filter((each) => isValidLap(each) && !isRestLap(each, bestLap))) {
-    const lastRun = runs.at(-1);
-    if (lastRun?.at(-1)?.index === lap.index - 1) {
-      lastRun.push(lap);
-    } else {
-      runs.push([lap]);
-    }
-  }
-  return runs
+  const intervalLaps = laps.filter((lap) => isValidLap(lap) && !isRestLap(lap, bestLap));
+  return splitIntoRuns(intervalLaps, (previous, next) => next.index !== previous.index + 1)
     .filter((run) => run.length >= MIN_SET_LAP_COUNT)
     .map((run, runIndex) => {
       const totalMs = sum(run, (lap) => lap.durationMs);

@@ -22,7 +22,7 @@ export function selectReferenceLap(lap: Lap, bestLap: Lap | undefined): Lap | nu
   return bestLap && isValidLap(lap) && !lap.isBest ? bestLap : null;
 }
 
-function findSectionTime(lap: Lap | null, section: Section): SectionTime | null {
+export function findSectionTime(lap: Lap | null, section: Section): SectionTime | null {
   return lap?.sections.find(({ sectionId }) => sectionId === section.id) ?? null;
 }
 

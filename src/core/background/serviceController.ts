@@ -5,6 +5,7 @@ import { i18n } from '../i18n/i18n';
 import type { SessionContext } from '../runtime';
 import type { IdlePrompt } from '../session/idleMonitor';
 import { isSessionRunning } from '../session/recorder';
+import { subscribeToForeground } from '../util/foreground';
 import { createSessionNotification } from './sessionNotification';
 
 interface ServiceRequest {
@@ -88,5 +89,5 @@ export function startServiceController(context: SessionContext): void {
   rides.sessionRecord.subscribe(updateService);
   settings.subscribe(updateService);
   idleMonitor.prompt.subscribe(updateAlert);
-  appState.subscribe((isForeground) => isForeground && sendLatestRequest());
+  subscribeToForeground(appState, sendLatestRequest);
 }

@@ -1,8 +1,8 @@
 import { format } from 'date-fns';
 
-import type { AppStateMonitor } from '../device/AppStateMonitor';
 import type { SessionContext } from '../runtime';
 import { isSessionRunning } from '../session/recorder';
+import { waitForForeground } from '../util/foreground';
 import { createState, type State } from '../util/state';
 import { BackupError, type BackupErrorCode, rethrowAs } from './BackupError';
 import { MAX_BACKUP_BYTE_COUNT } from './backupFormat';
@@ -53,25 +53,11 @@ export function isCancellable({ step }: RunningState): boolean {
   return step === 'writing' || step === 'checking' || step === 'restoring';
 }
 
-/** Android does not open a dialog for an app that is in the background. */
-function waitForForeground(appState: AppStateMonitor): Promise<void> {
-  return new Promise((resolve) => {
-    const unsubscribe = appState.subscribe(resolveInForeground);
-    function resolveInForeground(): void {
-      if (appState.isForeground()) {
-        unsubscribe();
-        resolve();
-      }
-    }
-    resolveInForeground();
-  });
-}
-
 export function createBackupController(context: SessionContext): BackupController {
   const { store, services, settings, rides, recorder } = context;
   const { appState, clock, files } = services;
   const state = createState<BackupState>(store, IDLE);
-  const temporary = createTemporaryDatabase(services);
+  const temporaryDatabase = createTemporaryDatabase(services);
 
   /** Throws when the operation must not continue. */
   function enterStep(step: BackupStep, progress?: RunningState['progress']): void {
@@ -88,18 +74,19 @@ export function createBackupController(context: SessionContext): BackupControlle
 
   async function runBackup(): Promise<BackupState> {
     const startedAt = clock.getWallTimeMs();
-    await temporary.deleteFiles();
-    const result = await temporary.withConnection((backup) =>
+    await temporaryDatabase.deleteFiles();
+    const result = await temporaryDatabase.withConnection((backup) =>
       writeBackup(rides, backup, MAX_BACKUP_BYTE_COUNT, (completedCount, totalCount) =>
         enterStep('writing', { completedCount, totalCount }),
       ),
     );
-    const byteCount = await files.getByteCount(temporary.path);
+    const byteCount = await files.getByteCount(temporaryDatabase.path);
+    // Android does not open a dialog for an app that is in the background.
     await waitForForeground(appState);
     enterStep('saving');
     const name = `Lapboard-backup-${format(startedAt, 'yyyy-MM-dd')}.sqlite`;
     const fileName = await files
-      .saveFile({ path: temporary.path, name, mimeType: MIME_TYPE })
+      .saveFile({ path: temporaryDatabase.path, name, mimeType: MIME_TYPE })
       .catch(rethrowAs('saveFailed'));
     if (fileName === null) {
       return IDLE;
@@ -114,9 +101,9 @@ export function createBackupController(context: SessionContext): BackupControlle
       return IDLE;
     }
     enterStep('checking');
-    await temporary.deleteFiles();
-    await copyBackupFile(files, file, temporary.path).catch(rethrowAs('unreadable'));
-    const result = await temporary.withConnection(async (backup) => {
+    await temporaryDatabase.deleteFiles();
+    await copyBackupFile(files, file, temporaryDatabase.path).catch(rethrowAs('unreadable'));
+    const result = await temporaryDatabase.withConnection(async (backup) => {
       await checkAndMigrateBackup(backup).catch(rethrowAs('damaged'));
       enterStep('restoring');
       return restoreBackup(rides, backup, (completedCount, totalCount) =>
@@ -133,7 +120,7 @@ export function createBackupController(context: SessionContext): BackupControlle
 
   /** A failure does not change the outcome: the next launch or operation deletes the files. */
   function cleanUpFiles(): Promise<void> {
-    return temporary.deleteFiles().catch(() => undefined);
+    return temporaryDatabase.deleteFiles().catch(() => undefined);
   }
 
   return {

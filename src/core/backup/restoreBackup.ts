@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { SqlExecutor } from '../device/Database';
 import { insertHeartRateSamples } from '../storage/heartRateTable';
 import { selectPassings } from '../storage/passingTable';
+import { areRangesOverlapping } from '../storage/rideRanges';
 import type { RideStore } from '../storage/rideStore';
 import type { RideTransaction } from '../storage/rideTransaction';
 import { mergePassings } from '../timing/passings';
@@ -33,8 +34,7 @@ function isOverlapping(first: TransponderRange, second: TransponderRange): boole
   return (
     first.transponderId !== null &&
     first.transponderId === second.transponderId &&
-    first.startedAt <= second.endedAt &&
-    second.startedAt <= first.endedAt
+    areRangesOverlapping(first, second)
   );
 }
 

@@ -3,6 +3,10 @@ import type { Unsubscribe } from '../util/state';
 /** `outOfRange`: a watch has the app, but is not directly connected. */
 export type WatchPresence = 'none' | 'appMissing' | 'outOfRange' | 'nearby';
 
+export function isWatchPaired(presence: WatchPresence | null): presence is 'outOfRange' | 'nearby' {
+  return presence === 'outOfRange' || presence === 'nearby';
+}
+
 export interface WatchTransport {
   /** Rejects on a phone without Play services or a watch companion app. */
   getPresence(): Promise<WatchPresence>;

@@ -1,13 +1,9 @@
 /* eslint no-bitwise: "off" -- the measurement starts with a byte of flags. */
-import { bpmSchema } from '../../models/HeartRateSample';
+import { isPlausibleBpm } from '../../models/HeartRateSample';
 
 const UINT16_VALUE_FLAG = 0b001;
 const CONTACT_MASK = 0b110;
 const CONTACT_SUPPORTED_BUT_ABSENT = 0b100;
-
-export function isPlausibleBpm(bpm: number): boolean {
-  return bpmSchema.safeParse(bpm).success;
-}
 
 /**
  * Reads the bpm of a Heart Rate Measurement (0x2A37). Returns null for a truncated payload, a strap

@@ -1,9 +1,9 @@
 import { greatest } from 'd3-array';
 
+import { isPlausibleBpm } from '../../models/HeartRateSample';
 import type { SessionContext } from '../runtime';
 import type { State } from '../util/state';
 import { createTimer } from '../util/timer';
-import { isPlausibleBpm } from './measurement';
 import { createReadingState, type HeartRateReading } from './reading';
 
 /** Three of the watch's 5 s batches. */

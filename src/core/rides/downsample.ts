@@ -1,9 +1,6 @@
 import { greatest, groups, least } from 'd3-array';
 
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Point } from '../../models/Point';
 
 /** Points in ascending `x` that are drawn as one unbroken line. */
 export type Polyline = Point[];

@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 
 import type { Lap } from '../../models/Lap';
 import type { Ride, RideRecord } from '../../models/Ride';
+import { findSectionTime } from '../analysis/lapComparison';
 import { i18n } from '../i18n/i18n';
 import { formatSpeed, truncateToHundredths } from '../timing/format';
 import { orderSections } from '../timing/layout';
@@ -13,10 +14,12 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** Papa's default pattern misses text of several lines, leading spaces and full-width signs. */
 const FORMULA_PATTERN = /^(\s*[=+\-@＝＋－＠]|[\t\r])/;
 
+type Cell = string | number | null | undefined;
+
 interface Column {
   header: string;
-  /** Undefined is an empty cell. */
-  getCell(lap: Lap): string | number | undefined;
+  /** Null and undefined are an empty cell. */
+  getCell(lap: Lap): Cell;
 }
 
 type FormatDecimal = (text: string) => string;
@@ -45,20 +48,20 @@ function createLapColumns(formatDecimal: FormatDecimal): Column[] {
 }
 
 function createSectionColumns(ride: Ride, formatDecimal: FormatDecimal): Column[] {
-  return orderSections(ride.layout, ride.finishLoopId).flatMap(({ id, name }): Column[] => {
-    const findTime = (lap: Lap) => lap.sections.find(({ sectionId }) => sectionId === id);
+  return orderSections(ride.layout, ride.finishLoopId).flatMap((section): Column[] => {
+    const { name } = section;
     return [
       {
         header: i18n.t('rides.csv.sectionTime', { name }),
         getCell(lap) {
-          const time = findTime(lap);
+          const time = findSectionTime(lap, section);
           return time && formatDecimal(formatSeconds(time.durationMs));
         },
       },
       {
         header: i18n.t('rides.csv.sectionSpeed', { name }),
         getCell(lap) {
-          const time = findTime(lap);
+          const time = findSectionTime(lap, section);
           return time && formatDecimal(formatSpeed(time.kmh));
         },
       },
@@ -68,12 +71,12 @@ function createSectionColumns(ride: Ride, formatDecimal: FormatDecimal): Column[
 
 /** The ride's own fields stand once, in the first row. */
 function createAnnotationColumns({ iceQuality, note }: Ride): Column[] {
-  const createColumn = (header: string, value: string | number | undefined): Column => ({
+  const createColumn = (header: string, value: Cell): Column => ({
     header,
     getCell: (lap) => (lap.index === 1 ? value : undefined),
   });
   return [
-    createColumn(i18n.t('rides.csv.iceQuality'), iceQuality ?? undefined),
+    createColumn(i18n.t('rides.csv.iceQuality'), iceQuality),
     createColumn(i18n.t('rides.note.label'), note),
   ];
 }

@@ -5,6 +5,7 @@ import type { Lap } from '../../models/Lap';
 import type { RideRecord } from '../../models/Ride';
 import type { RinkLayout } from '../../models/RinkLayout';
 import { isValidLap } from '../timing/laps';
+import { splitIntoRuns } from '../util/runs';
 import { downsamplePolylines, type Polyline } from './downsample';
 
 /** Samples further apart than this mean that the signal was lost. */
@@ -50,21 +51,8 @@ function computeSpeedSpans(lap: Lap, layout: RinkLayout): SpeedSpan[] {
   });
 }
 
-function splitAtGaps<Item>(items: Item[], isGap: (previous: Item, next: Item) => boolean) {
-  const runs: Item[][] = [];
-  for (const item of items) {
-    const run = runs.at(-1);
-    if (run && !isGap(run.at(-1)!, item)) {
-      run.push(item);
-    } else {
-      runs.push([item]);
-    }
-  }
-  return runs;
-}
-
 function createSpeedPolylines(spans: SpeedSpan[]): Polyline[] {
-  return splitAtGaps(spans, (previous, next) => next.startMs > previous.endMs).map((run) =>
+  return splitIntoRuns(spans, (previous, next) => next.startMs > previous.endMs).map((run) =>
     run.flatMap(({ startMs, endMs, kmh }) => [
       { x: startMs, y: kmh },
       { x: endMs, y: kmh },
@@ -74,7 +62,7 @@ function createSpeedPolylines(spans: SpeedSpan[]): Polyline[] {
 
 function createHeartRatePolylines(samples: HeartRateSample[]): Polyline[] {
   const points = samples.map(({ timestampMs, bpm }) => ({ x: timestampMs, y: bpm }));
-  return splitAtGaps(points, (previous, next) => next.x - previous.x > MAX_SAMPLE_INTERVAL_MS);
+  return splitIntoRuns(points, (previous, next) => next.x - previous.x > MAX_SAMPLE_INTERVAL_MS);
 }
 
 const spanBisector = bisector((span: TimeSpan) => span.endMs);

@@ -34,6 +34,10 @@ export function selectClosedRanges(
   );
 }
 
+export function areRangesOverlapping(first: RideRange, second: RideRange): boolean {
+  return first.startedAt <= second.endedAt && second.startedAt <= first.endedAt;
+}
+
 export function isInRange({ startedAt, endedAt }: RideRange, timestampMs: number): boolean {
   return timestampMs >= startedAt && timestampMs <= endedAt;
 }

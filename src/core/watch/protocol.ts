@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { bpmSchema } from '../../models/HeartRateSample';
+import { isPlausibleBpm } from '../../models/HeartRateSample';
 import { ridePassingSchema, timestampSchema } from '../../models/Passing';
 import { rideSchema } from '../../models/Ride';
 import { type SharedSettings, sharedSettingsSchema } from './sharedSettings';
@@ -12,7 +12,7 @@ export const MAX_MESSAGE_BYTES = 65_536;
 /** An implausible reading is discarded; it does not invalidate the ride that holds it. */
 const samplesSchema = z
   .array(z.object({ timestampMs: timestampSchema, bpm: z.int() }))
-  .transform((samples) => samples.filter(({ bpm }) => bpmSchema.safeParse(bpm).success));
+  .transform((samples) => samples.filter(({ bpm }) => isPlausibleBpm(bpm)));
 
 const watchRideSchema = rideSchema
   .pick({

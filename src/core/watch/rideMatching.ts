@@ -1,7 +1,7 @@
 import type { RideRecord } from '../../models/Ride';
 import type { SqlExecutor } from '../device/Database';
 import { getExpiryMs } from '../session/rideLifecycle';
-import type { RideRange } from '../storage/rideRanges';
+import { areRangesOverlapping, type RideRange } from '../storage/rideRanges';
 import type { RideTransaction } from '../storage/rideTransaction';
 import type { WatchRide } from './protocol';
 
@@ -27,7 +27,7 @@ function isSameRide(first: RideRange, second: RideRange): boolean {
   return (
     first.id === second.id ||
     Math.abs(first.startedAt - second.startedAt) <= MAX_START_DIFFERENCE_MS ||
-    (first.startedAt <= second.endedAt && second.startedAt <= first.endedAt)
+    areRangesOverlapping(first, second)
   );
 }
 

@@ -42,8 +42,8 @@ export function createSettingsSync(
     }
   }
 
-  /** A new edit outranks a pending one from the watch, also when the watch's clock is ahead. */
-  function outrankPendingEdits(current: Settings, previous: Settings): void {
+  /** A new edit supersedes a pending one from the watch, also when the watch's clock is ahead. */
+  function supersedePendingEdits(current: Settings, previous: Settings): void {
     const { watchSettings } = syncRecord.get();
     if (!watchSettings) {
       return;
@@ -64,7 +64,7 @@ export function createSettingsSync(
       recorder.phase.subscribe(applyWatchEdits);
       settings.subscribe((current, previous) => {
         if (!dequal(current.editedAt, previous.editedAt)) {
-          outrankPendingEdits(current, previous);
+          supersedePendingEdits(current, previous);
           sendSettings();
         }
       });

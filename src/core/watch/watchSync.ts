@@ -1,6 +1,7 @@
 import type { WatchPresence } from '../device/WatchTransport';
 import type { HeartRateMonitor } from '../heartRate/heartRateMonitor';
 import type { SessionContext } from '../runtime';
+import { subscribeToForeground } from '../util/foreground';
 import { createState, type State } from '../util/state';
 import { createTimer } from '../util/timer';
 import { createInboxImporter } from './inboxImporter';
@@ -14,7 +15,7 @@ import { mergeWatchRide } from './rideMerge';
 import { createSettingsSync } from './settingsSync';
 import { createSyncRecordStore, type SyncRecord } from './syncRecord';
 
-const ANSWER_TIMEOUT_MS = 15_000;
+const RESPONSE_TIMEOUT_MS = 15_000;
 
 /** The progress of the latest `syncNow`. Any payload from the watch is an answer. */
 type ManualSyncState = 'idle' | 'waiting' | 'unanswered';
@@ -38,7 +39,7 @@ export function createWatchSync(context: SessionContext, heartRate: HeartRateMon
   const { watch, clock, appState, keyValueStore } = services;
   const presence = createState<WatchPresence | null>(store, null);
   const manualSync = createState<ManualSyncState>(store, 'idle');
-  const answerTimer = createTimer(clock);
+  const responseTimer = createTimer(clock);
   const record = createSyncRecordStore(store, keyValueStore);
   const settingsSync = createSettingsSync(context, record, sendMessage);
   const inbox = createInboxImporter(context, handleStoredPayload);
@@ -49,7 +50,7 @@ export function createWatchSync(context: SessionContext, heartRate: HeartRateMon
   }
 
   function endManualSync(): void {
-    answerTimer.cancel();
+    responseTimer.cancel();
     manualSync.set('idle');
   }
 
@@ -128,7 +129,7 @@ export function createWatchSync(context: SessionContext, heartRate: HeartRateMon
         inbox.importEntries();
         refreshPresence();
       });
-      appState.subscribe((isForeground) => isForeground && startSync());
+      subscribeToForeground(appState, startSync);
       recorder.phase.subscribe((phase) => phase === 'recording' && startSync());
       settings.subscribe(
         (current, previous) => current.hrSource !== previous.hrSource && startSync(),
@@ -138,7 +139,7 @@ export function createWatchSync(context: SessionContext, heartRate: HeartRateMon
 
     syncNow() {
       manualSync.set('waiting');
-      answerTimer.start(ANSWER_TIMEOUT_MS, () => manualSync.set('unanswered'));
+      responseTimer.start(RESPONSE_TIMEOUT_MS, () => manualSync.set('unanswered'));
       return startSync();
     },
   };

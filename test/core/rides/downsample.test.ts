@@ -1,7 +1,8 @@
 import { extent, range } from 'd3-array';
 import fc from 'fast-check';
 
-import { BUCKET_COUNT, downsamplePolylines, type Point } from '../../../src/core/rides/downsample';
+import { BUCKET_COUNT, downsamplePolylines } from '../../../src/core/rides/downsample';
+import type { Point } from '../../../src/models/Point';
 
 const createPoints = (values: number[]): Point[] => values.map((y, x) => ({ x, y }));
 

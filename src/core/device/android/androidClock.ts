@@ -1,3 +1,4 @@
+import { subscribeToForeground } from '../../util/foreground';
 import type { AppStateMonitor } from '../AppStateMonitor';
 import type { Clock } from '../Clock';
 import NativeClock from '../specs/NativeClock';
@@ -13,13 +14,11 @@ export function createAndroidClock(appState: AppStateMonitor): Clock {
   });
 
   // Without a session there is no wake lock, and a native timer does not count deep sleep.
-  appState.subscribe((isForeground) => {
-    if (isForeground) {
-      const nowMs = NativeClock.getElapsedRealtimeMs();
-      pendingTimers.forEach(({ deadlineMs }, timerId) => {
-        NativeClock.startTimer(timerId, Math.max(0, deadlineMs - nowMs));
-      });
-    }
+  subscribeToForeground(appState, () => {
+    const nowMs = NativeClock.getElapsedRealtimeMs();
+    pendingTimers.forEach(({ deadlineMs }, timerId) => {
+      NativeClock.startTimer(timerId, Math.max(0, deadlineMs - nowMs));
+    });
   });
 
   return {

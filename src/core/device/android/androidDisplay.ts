@@ -1,5 +1,6 @@
 import { Appearance } from 'react-native';
 
+import { subscribeToForeground } from '../../util/foreground';
 import type { AppStateMonitor } from '../AppStateMonitor';
 import type { Display } from '../Display';
 import NativeDisplay from '../specs/NativeDisplay';
@@ -9,11 +10,9 @@ export function createAndroidDisplay(appState: AppStateMonitor): Display {
   let isFullscreen = false;
 
   // Both settings belong to the activity's window, which Android can replace in the background.
-  appState.subscribe((isForeground) => {
-    if (isForeground) {
-      NativeDisplay.setKeepScreenOn(isScreenKeptOn);
-      NativeDisplay.setFullscreen(isFullscreen);
-    }
+  subscribeToForeground(appState, () => {
+    NativeDisplay.setKeepScreenOn(isScreenKeptOn);
+    NativeDisplay.setFullscreen(isFullscreen);
   });
 
   return {

@@ -41,7 +41,7 @@ async function runConnection(
   onMeasurement: ConnectionListener['onMeasurement'],
   signal: AbortSignal,
 ): Promise<void> {
-  const abortion = new Promise((resolve) => signal.addEventListener('abort', resolve));
+  const abortPromise = new Promise((resolve) => signal.addEventListener('abort', resolve));
 
   // A disconnection, whatever its cause, ends the monitor with an error.
   function monitorMeasurements(): Promise<void> {
@@ -65,7 +65,7 @@ async function runConnection(
     // Awaited even after an abort: ble-plx cannot cancel an attempt that it has not yet started.
     await manager.connectToDevice(deviceId, { timeout: CONNECTION_TIMEOUT_MS });
     const discovery = manager.discoverAllServicesAndCharacteristicsForDevice(deviceId);
-    await Promise.race([discovery.then(monitorMeasurements), abortion]);
+    await Promise.race([discovery.then(monitorMeasurements), abortPromise]);
   } finally {
     await manager.cancelDeviceConnection(deviceId);
   }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { settingsAtom } from '../../../atoms/runtimeAtoms';
 import { speakOrDrop } from '../../../core/announcements/lapAnnouncer';
+import { subscribeToForeground } from '../../../core/util/foreground';
 import { useRuntime } from '../../../hooks/useRuntime';
 
 /** "Speak lap times", which is on only while an offline voice is installed. */
@@ -22,7 +23,7 @@ export function useSpeechSwitch() {
     }
     const refreshVoice = () => speech.hasOfflineVoice().then(setHasVoice);
     refreshVoice();
-    return appState.subscribe((isForeground) => isForeground && refreshVoice());
+    return subscribeToForeground(appState, refreshVoice);
   }, [appState, speech, isSpeechEnabled, hasVoice]);
 
   async function setOn(isOn: boolean): Promise<void> {

@@ -1,20 +1,17 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import type { BackupOperation } from '../../../core/backup/backupController';
+import { useLeaveConfirmation } from '../../../hooks/useLeaveConfirmation';
 import { useRuntime } from '../../../hooks/useRuntime';
 
 /** While mounted, asks before the screen is left, and then cancels the operation. */
 export function LeaveGuard({ operation }: { operation: BackupOperation }) {
   const { t } = useTranslation();
   const { backup } = useRuntime();
-  const navigation = useNavigation();
-  const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(true, ({ data }) => setLeaveAction(data.action));
+  const { isLeaveRequested, confirmLeave, cancelLeave } = useLeaveConfirmation(true);
 
-  if (!leaveAction) {
+  if (!isLeaveRequested) {
     return null;
   }
   return (
@@ -27,9 +24,9 @@ export function LeaveGuard({ operation }: { operation: BackupOperation }) {
       cancelLabel={t('backup.leave.cancel')}
       onConfirm={() => {
         backup.cancel();
-        navigation.dispatch(leaveAction);
+        confirmLeave();
       }}
-      onCancel={() => setLeaveAction(null)}
+      onCancel={cancelLeave}
     />
   );
 }

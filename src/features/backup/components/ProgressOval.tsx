@@ -5,6 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import {
   createOval,
   createTrackPath,
+  MAP_ASPECT_RATIO,
   MAP_HEIGHT,
   MAP_WIDTH,
 } from '../../../components/trackMap/oval';
@@ -48,7 +49,7 @@ export function ProgressOval({ fraction, color, children }: ProgressOvalProps) {
 const styles = StyleSheet.create({
   oval: {
     alignItems: 'center',
-    height: (WIDTH * MAP_HEIGHT) / MAP_WIDTH,
+    height: WIDTH / MAP_ASPECT_RATIO,
     justifyContent: 'center',
     width: WIDTH,
   },

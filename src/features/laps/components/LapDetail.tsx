@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatTimeWithUnit } from '../../../components/lapLabels';
 import { Notice } from '../../../components/Notice';
 import { ScreenScroll } from '../../../components/Screen';
+import { formatTimeWithUnit } from '../../../components/unitLabels';
 import {
   computeLapDeltaMs,
   computeSectionResults,

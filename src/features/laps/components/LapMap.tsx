@@ -1,16 +1,13 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppIcon } from '../../../components/AppIcon';
 import { AppText } from '../../../components/AppText';
 import { Figure } from '../../../components/Figure';
-import {
-  describeLapStatus,
-  formatDeltaWithUnit,
-  getLapColor,
-  MINUTE_MS,
-} from '../../../components/lapLabels';
+import { describeLapStatus, getLapColor } from '../../../components/lapLabels';
 import { TrackMap } from '../../../components/trackMap/TrackMap';
+import { formatDeltaWithUnit } from '../../../components/unitLabels';
 import type { SectionResult } from '../../../core/analysis/lapComparison';
 import { formatLapTime, formatSpeed } from '../../../core/timing/format';
 import type { Lap } from '../../../models/Lap';
@@ -47,7 +44,7 @@ export function LapMap({ ride, lap, deltaMs, results }: LapMapProps) {
       <View accessible testID="lap-time" style={styles.infield}>
         <Figure
           value={formatLapTime(lap.durationMs)}
-          size={lap.durationMs < MINUTE_MS ? 56 : 42}
+          size={lap.durationMs < millisecondsInMinute ? 56 : 42}
           color={getLapColor(lap)}
         />
         <View style={styles.status}>

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,7 +6,6 @@ import { AppText } from '../../../components/AppText';
 import { CapsLabel } from '../../../components/CapsLabel';
 import { Card } from '../../../components/Card';
 import { Figure } from '../../../components/Figure';
-import { MINUTE_MS } from '../../../components/lapLabels';
 import type { SectionResult } from '../../../core/analysis/lapComparison';
 import { formatDelta, formatLapTime, formatSpeed } from '../../../core/timing/format';
 import type { Lane } from '../../../models/RinkLayout';
@@ -42,7 +42,7 @@ function SectionRow({ result, lane, hasDeltaColumn }: SectionRowProps) {
           <View style={styles.columns}>
             <Figure
               value={time && formatLapTime(time.durationMs)}
-              size={time && time.durationMs >= MINUTE_MS ? 17 : 22}
+              size={time && time.durationMs >= millisecondsInMinute ? 17 : 22}
               maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
               style={styles.time}
             />

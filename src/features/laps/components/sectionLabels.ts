@@ -1,8 +1,5 @@
-import {
-  formatSpeedWithUnit,
-  formatTimeWithUnit,
-  joinLabelParts,
-} from '../../../components/lapLabels';
+import { joinLabelParts } from '../../../components/lapLabels';
+import { formatSpeedWithUnit, formatTimeWithUnit } from '../../../components/unitLabels';
 import type { SectionResult } from '../../../core/analysis/lapComparison';
 import { i18n } from '../../../core/i18n/i18n';
 import { roundToTenths } from '../../../core/timing/format';
@@ -15,7 +12,7 @@ export function getResultColor({ time, rank }: SectionResult): ColorName {
 
 /** `100 m`, `27.8 m` */
 export function formatSectionDistance({ section }: SectionResult, lane: Lane): string {
-  return i18n.t('laps.metres', { value: roundToTenths(section.distanceM[lane]) });
+  return i18n.t('common.quantity.metres', { value: roundToTenths(section.distanceM[lane]) });
 }
 
 function describeDelta(deltaMs: number): string {

@@ -1,16 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
 import { sessionRecordAtom } from '../../../atoms/sessionAtoms';
-import { ActionButton } from '../../../components/ActionButton';
 import { EmptyState } from '../../../components/EmptyState';
+import { GoToLiveButton } from '../../../components/GoToLiveButton';
 import { LapList } from '../../../components/lapList/LapList';
 import { Screen } from '../../../components/Screen';
 
 function SessionLaps() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const record = useAtomValue(sessionRecordAtom);
   if (record) {
     return <LapList key={record.ride.id} record={record} />;
@@ -21,10 +19,7 @@ function SessionLaps() {
       title={t('laps.noSession.title')}
       text={t('laps.noSession.text')}
     >
-      <ActionButton
-        label={t('laps.noSession.action')}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Live' }, { pop: true })}
-      />
+      <GoToLiveButton />
     </EmptyState>
   );
 }

@@ -13,7 +13,7 @@ import Animated, {
 import { AppIcon } from '../../../components/AppIcon';
 import { AppText } from '../../../components/AppText';
 import { Figure } from '../../../components/Figure';
-import { formatDelta } from '../../../core/timing/format';
+import { formatDeltaWithUnit } from '../../../components/unitLabels';
 import { createTimer } from '../../../core/util/timer';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { radius, spacing, touchTarget } from '../../../theme/spacing';
@@ -52,11 +52,7 @@ function Banner({ deltaMs }: { deltaMs: number }) {
       >
         {t('live.bestLap')}
       </AppText>
-      <Figure
-        value={`${formatDelta(deltaMs)} ${t('common.units.s')}`}
-        size={24}
-        color="onBestLap"
-      />
+      <Figure value={formatDeltaWithUnit(deltaMs)} size={24} color="onBestLap" />
     </Animated.View>
   );
 }

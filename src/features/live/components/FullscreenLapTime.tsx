@@ -2,14 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { Figure } from '../../../components/Figure';
+import { Figure, LINE_HEIGHT_RATIO } from '../../../components/Figure';
 import { formatLapTime } from '../../../core/timing/format';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { fitFigureSize } from '../fitFigureSize';
 import { useLastLap } from '../hooks/useLastLap';
-import { useLayoutSize } from '../hooks/useLayoutSize';
 
 /** Digits fill only this part of the font size, so the font can be taller than the area. */
 const DIGIT_HEIGHT_EM = 0.8;
+/** From the top of a line to the middle of its digits. */
+const DIGIT_CENTER_EM = 0.65;
 
 /** The last lap's time, as large as its area allows. */
 export function FullscreenLapTime() {
@@ -27,7 +29,7 @@ export function FullscreenLapTime() {
           maxFontSizeMultiplier={1.3}
           isCentered
         >
-          {t('live.barrier.firstLap')}
+          {t('live.fullscreen.firstLap')}
         </AppText>
       ) : (
         <Figure
@@ -35,7 +37,10 @@ export function FullscreenLapTime() {
           value={time}
           size={size}
           color={color}
-          style={[styles.time, { height: size * 1.2, top: height / 2 - size * 0.65 }]}
+          style={[
+            styles.time,
+            { height: size * LINE_HEIGHT_RATIO, top: height / 2 - size * DIGIT_CENTER_EM },
+          ]}
         />
       )}
     </View>

@@ -9,7 +9,8 @@ import { AppText } from '../../../components/AppText';
 import { CapsLabel } from '../../../components/CapsLabel';
 import { Card } from '../../../components/Card';
 import { Figure } from '../../../components/Figure';
-import { formatLapTime, formatSpeed } from '../../../core/timing/format';
+import { formatSpeedWithUnit } from '../../../components/unitLabels';
+import { formatLapTime } from '../../../core/timing/format';
 import type { Lap } from '../../../models/Lap';
 import type { ColorName } from '../../../theme/colors';
 import { spacing } from '../../../theme/spacing';
@@ -66,9 +67,7 @@ export function LapCards({ width, isCompact }: LapCardsProps) {
   const cardSize = { width: (width - spacing.md) / 2, isCompact };
 
   function describeLap({ invalidReason, avgKmh }: Lap): string {
-    return invalidReason
-      ? t(`common.invalidReason.${invalidReason}`)
-      : `${formatSpeed(avgKmh)} ${t('common.units.kmh')}`;
+    return invalidReason ? t(`common.invalidReason.${invalidReason}`) : formatSpeedWithUnit(avgKmh);
   }
 
   const referenceCaption =

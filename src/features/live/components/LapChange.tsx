@@ -37,7 +37,7 @@ export function LapChange({ size }: { size: number }) {
     <View
       accessible
       role="img"
-      aria-label={t(`live.barrier.${direction}`, { time })}
+      aria-label={t(`live.fullscreen.${direction}`, { time })}
       style={styles.change}
     >
       <AppIcon name={icon} size={size} color={color} />

@@ -9,7 +9,6 @@ import { AppText } from '../../../components/AppText';
 import { CapsLabel } from '../../../components/CapsLabel';
 import { TrackMap } from '../../../components/trackMap/TrackMap';
 import { formatDelta } from '../../../core/timing/format';
-import { resolveFinishLoop } from '../../../core/timing/layout';
 import { formatTransponderId } from '../../../core/transponder/transponderId';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { RunningTime } from './RunningTime';
@@ -20,11 +19,13 @@ const TIMER_WIDTH_RATIO = 0.7;
 function LapCaption() {
   const { t } = useTranslation();
   const record = useAtomValue(sessionRecordAtom);
-  const isLapRunning = typeof useAtomValue(liveProgressAtom)?.lapStartMs === 'number';
+  const lapStartMs = useAtomValue(liveProgressAtom)?.lapStartMs ?? null;
   const idleCaption = t(record?.ride.state === 'finished' ? 'live.stopped' : 'live.ready');
   return (
     <CapsLabel maxFontSizeMultiplier={1.2}>
-      {record && isLapRunning ? t('common.lap', { index: record.laps.length + 1 }) : idleCaption}
+      {record && lapStartMs !== null
+        ? t('common.lap', { index: record.laps.length + 1 })
+        : idleCaption}
     </CapsLabel>
   );
 }
@@ -70,16 +71,15 @@ export function LiveTrack({ width }: { width: number }) {
   const settings = useAtomValue(settingsAtom);
   const currentSection = useAtomValue(liveProgressAtom)?.currentSection;
   const isOffline = useAtomValue(liveStatusAtom) === 'offline';
-  const { layout, finishLoopId } = ride?.state === 'active' ? ride : { ...rink, ...settings };
+  const activeRide = ride?.state === 'active' ? ride : null;
   return (
     <View style={[styles.track, { width }]}>
       <TrackMap
-        layout={layout}
-        finishLoopId={resolveFinishLoop(layout, finishLoopId).id}
+        layout={activeRide?.layout ?? rink.layout}
+        finishLoopId={activeRide?.finishLoopId ?? settings.finishLoopId}
         getSectionColor={({ id }) =>
           id === currentSection?.id && !isOffline ? 'primary' : 'outlineVariant'
         }
-        strokeWidth={10}
       >
         <LapCaption />
         <RunningTime

@@ -13,6 +13,7 @@ import { IconAction } from '../../../components/IconAction';
 import { SaveFailedNotice } from '../../../components/SaveFailedNotice';
 import { formatLapTime, NO_VALUE } from '../../../core/timing/format';
 import { useKeepScreenOn } from '../../../hooks/useKeepScreenOn';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { spacing } from '../../../theme/spacing';
 import { darkTheme } from '../../../theme/theme';
@@ -21,7 +22,6 @@ import { LapChange } from '../components/LapChange';
 import { RunningTime } from '../components/RunningTime';
 import { StatusChip } from '../components/StatusChip';
 import { useLastLap } from '../hooks/useLastLap';
-import { useLayoutSize } from '../hooks/useLayoutSize';
 
 const LANDSCAPE_FIGURE_SIZE = 46;
 const PORTRAIT_FIGURE_SIZE = 56;
@@ -52,7 +52,7 @@ function Header() {
         icon="fullscreen-exit"
         size="large"
         color="onSurfaceVariant"
-        label={t('live.barrier.close')}
+        label={t('live.fullscreen.close')}
         onPress={navigation.goBack}
       />
     </View>
@@ -70,7 +70,7 @@ function Footer({ isLandscape }: { isLandscape: boolean }) {
       <View style={isLandscape && styles.leftCell}>
         <LapChange size={size} />
       </View>
-      <Figure value={t('live.barrier.best', { time })} size={size} color="bestLap" />
+      <Figure value={t('live.fullscreen.best', { time })} size={size} color="bestLap" />
       <View style={isLandscape && styles.rightCell}>
         <RunningTime
           maxWidth={3 * size}

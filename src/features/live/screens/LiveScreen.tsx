@@ -10,7 +10,9 @@ import { FinishLoopNotice } from '../../../components/FinishLoopNotice';
 import { IconAction } from '../../../components/IconAction';
 import { SaveFailedNotice } from '../../../components/SaveFailedNotice';
 import { Screen, ScreenScroll } from '../../../components/Screen';
+import { MAP_ASPECT_RATIO } from '../../../components/trackMap/oval';
 import { useKeepScreenOn } from '../../../hooks/useKeepScreenOn';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { spacing } from '../../../theme/spacing';
 import { SpeechAction } from '../../announcements/components/SpeechAction';
 import { LiveHeartRate } from '../../heartRate/components/LiveHeartRate';
@@ -24,13 +26,11 @@ import { LiveTrack } from '../components/LiveTrack';
 import { SessionButton } from '../components/SessionButton';
 import { StatusChip } from '../components/StatusChip';
 import { StopDialog } from '../components/StopDialog';
-import { useLayoutSize } from '../hooks/useLayoutSize';
 
 /** Below this height the track and cards shrink, so that every figure shows without scrolling. */
 const COMPACT_HEIGHT = 480;
 const COMPACT_CARDS_HEIGHT = 190;
 const MIN_TRACK_HEIGHT = 140;
-const TRACK_ASPECT_RATIO = 1.75;
 
 export function LiveScreen() {
   const { t } = useTranslation();
@@ -47,7 +47,7 @@ export function LiveScreen() {
   const width = body.width - 2 * spacing.base;
   const isCompact = body.height < COMPACT_HEIGHT;
   const trackHeight = Math.max(MIN_TRACK_HEIGHT, body.height - COMPACT_CARDS_HEIGHT);
-  const trackWidth = Math.min(width, trackHeight * TRACK_ASPECT_RATIO);
+  const trackWidth = Math.min(width, trackHeight * MAP_ASPECT_RATIO);
   const requestStop = () => setIsStopRequested(true);
 
   return (
@@ -61,7 +61,7 @@ export function LiveScreen() {
             icon="fullscreen"
             size="large"
             color="onSurfaceVariant"
-            label={t('live.barrier.open')}
+            label={t('live.fullscreen.open')}
             onPress={() => navigation.navigate('FullscreenLap')}
           />
         </>

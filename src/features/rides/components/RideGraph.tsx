@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { CapsLabel } from '../../../components/CapsLabel';
 import { LineChart } from '../../../components/chart/LineChart';
+import { HeadingRow } from '../../../components/HeadingRow';
 import type { Polyline } from '../../../core/rides/downsample';
 import { spacing } from '../../../theme/spacing';
 
@@ -33,12 +34,12 @@ export function RideGraph(props: RideGraphProps) {
   );
   return (
     <View style={styles.graph}>
-      <View accessible style={styles.header}>
+      <HeadingRow accessible>
         <CapsLabel>{title}</CapsLabel>
         <AppText color="onSurfaceVariant" maxFontSizeMultiplier={1.5}>
           {summary}
         </AppText>
-      </View>
+      </HeadingRow>
       <LineChart
         seriesList={seriesList}
         xDomain={timeDomain}
@@ -55,11 +56,4 @@ export function RideGraph(props: RideGraphProps) {
 
 const styles = StyleSheet.create({
   graph: { gap: spacing.xs, marginTop: spacing.md },
-  header: {
-    alignItems: 'baseline',
-    columnGap: spacing.sm,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-  },
 });

@@ -8,6 +8,7 @@ import { CapsLabel } from '../../../components/CapsLabel';
 import { Card } from '../../../components/Card';
 import { AxisLabels } from '../../../components/chart/AxisLabels';
 import { ChartScrubber } from '../../../components/chart/ChartScrubber';
+import { joinLabelParts } from '../../../components/lapLabels';
 import { summariseHeartRate } from '../../../core/rides/heartRateSummary';
 import { computeRideGraphs, findAdjacentLapMs } from '../../../core/rides/rideGraphs';
 import { formatSpeed } from '../../../core/timing/format';
@@ -66,9 +67,7 @@ export function RideGraphsCard({ record, samples }: RideGraphsCardProps) {
         label={t('rides.graphs.label')}
         xDomain={timeDomain}
         selectedX={cursorMs}
-        valueText={Object.values(readoutText ?? {})
-          .filter(Boolean)
-          .join(', ')}
+        valueText={joinLabelParts(Object.values(readoutText ?? {}))}
         onSelect={setSelectedMs}
         onStep={(step) => setSelectedMs(findAdjacentLapMs(record.laps, cursorMs, step) ?? cursorMs)}
       >

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
+import { HeadingRow } from '../../../components/HeadingRow';
 import { Stat, StatRow } from '../../../components/Stat';
 import type { Season } from '../../../core/rides/season';
 import { formatKilometres, formatLapTime } from '../../../core/timing/format';
@@ -23,12 +24,12 @@ export function SeasonCard({ season }: { season: Season }) {
   const { startYear, rideCount, lapCount, distanceM, rideBests, seasonBest } = season;
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
+      <HeadingRow>
         <AppText role="heading" variant="titleMedium">
           {t('rides.season.title', { startYear, endYear: String(startYear + 1).slice(-2) })}
         </AppText>
         <AppText color="onSurfaceVariant">{t('common.lapCount', { count: lapCount })}</AppText>
-      </View>
+      </HeadingRow>
       <StatRow>
         <Stat
           label={t('rides.bestLap')}
@@ -51,11 +52,4 @@ export function SeasonCard({ season }: { season: Season }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  header: {
-    alignItems: 'baseline',
-    columnGap: spacing.sm,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-  },
 });

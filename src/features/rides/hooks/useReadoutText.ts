@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { formatSpeedWithUnit } from '../../../components/unitLabels';
 import type { GraphReadout } from '../../../core/rides/rideGraphs';
-import { formatLapTime, formatSpeed } from '../../../core/timing/format';
+import { formatLapTime } from '../../../core/timing/format';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 
 /** A field is null where the ride has no such value at the time. */
@@ -27,7 +28,7 @@ export function useReadoutText(readout: GraphReadout | null): ReadoutText | null
   return {
     time: formatTimeWithSeconds(timeMs),
     lap: lap && `${t('common.lap', { index: lap.index })} · ${lapResult}`,
-    speed: kmh === null ? null : t('rides.graphs.kmh', { kmh: formatSpeed(kmh) }),
+    speed: kmh === null ? null : formatSpeedWithUnit(kmh),
     heartRate: bpm === null ? null : t('rides.graphs.bpm', { bpm }),
   };
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '../../../components/ActionButton';
 import { EmptyState } from '../../../components/EmptyState';
+import { GoToLiveButton } from '../../../components/GoToLiveButton';
 import { QueryBoundary } from '../../../components/QueryBoundary';
 import { Screen } from '../../../components/Screen';
 import { spacing } from '../../../theme/spacing';
@@ -12,19 +13,6 @@ import { CompareButton } from '../components/CompareButton';
 import { RideList } from '../components/RideList';
 import { useRideOverview } from '../hooks/useRideOverview';
 import { useRideSelection } from '../hooks/useRideSelection';
-
-function NoRides() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <EmptyState icon="history" title={t('rides.list.empty')}>
-      <ActionButton
-        label={t('rides.list.goToLive')}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Live' }, { pop: true })}
-      />
-    </EmptyState>
-  );
-}
 
 export function RidesScreen() {
   const { t } = useTranslation();
@@ -55,7 +43,9 @@ export function RidesScreen() {
       <QueryBoundary result={result}>
         {({ rides, season }) =>
           rides.length === 0 ? (
-            <NoRides />
+            <EmptyState icon="history" title={t('rides.list.empty')}>
+              <GoToLiveButton />
+            </EmptyState>
           ) : (
             <RideList
               rides={rides}

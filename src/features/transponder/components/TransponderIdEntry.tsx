@@ -9,8 +9,8 @@ import { AppText } from '../../../components/AppText';
 import { spacing } from '../../../theme/spacing';
 import type { TransponderForm } from '../hooks/useTransponderForm';
 import type { FormRouteName } from '../scanParams';
-import { ChipDrawing } from './ChipDrawing';
 import { TransponderIdField } from './TransponderIdField';
+import { TransponderIllustration } from './TransponderIllustration';
 
 interface TransponderIdEntryProps {
   form: TransponderForm;
@@ -59,7 +59,7 @@ export function TransponderIdEntry({ form, routeName, onSubmit }: TransponderIdE
       >
         <View style={styles.help}>
           <View style={styles.drawing}>
-            <ChipDrawing width={256} />
+            <TransponderIllustration width={256} />
           </View>
           <AppText variant="bodyLarge">{t('transponder.help.location')}</AppText>
           <AppText color="onSurfaceVariant">{t('transponder.help.worn')}</AppText>

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import type { PermissionResult } from '../../../core/device/Permissions';
+import { subscribeToForeground } from '../../../core/util/foreground';
 import { useRuntime } from '../../../hooks/useRuntime';
 
 /** Prompts on mount unless the permission is granted, and reads it again on return to the app. */
@@ -22,8 +23,8 @@ export function useCameraPermission() {
   useEffect(() => {
     requestPermission();
     // Only a grant needs handling: Android ends the process when a permission is revoked.
-    return appState.subscribe(async (isForeground) => {
-      if (isForeground && (await permissions.isGranted('camera'))) {
+    return subscribeToForeground(appState, async () => {
+      if (await permissions.isGranted('camera')) {
         setPermission('granted');
       }
     });

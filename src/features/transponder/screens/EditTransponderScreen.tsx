@@ -1,9 +1,4 @@
-import {
-  type NavigationAction,
-  type StaticScreenProps,
-  useNavigation,
-  usePreventRemove,
-} from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useSetAtom } from 'jotai';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,11 +11,12 @@ import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { Screen, ScreenScroll } from '../../../components/Screen';
 import { useEndSessionGuard } from '../../../components/useEndSessionGuard';
 import { formatTransponderId } from '../../../core/transponder/transponderId';
+import { useLeaveConfirmation } from '../../../hooks/useLeaveConfirmation';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { spacing } from '../../../theme/spacing';
-import { ChipDrawing } from '../components/ChipDrawing';
 import { PinnedActions } from '../components/PinnedActions';
 import { TransponderIdEntry } from '../components/TransponderIdEntry';
+import { TransponderIllustration } from '../components/TransponderIllustration';
 import { useHeightClass } from '../hooks/useHeightClass';
 import { useTransponderForm } from '../hooks/useTransponderForm';
 import type { ScanResultParams } from '../scanParams';
@@ -34,12 +30,12 @@ export function EditTransponderScreen({ route }: StaticScreenProps<ScanResultPar
   const { heightClass, onLayout } = useHeightClass();
   const { runOutsideSession, endSessionDialog } = useEndSessionGuard();
   const [isUnlinkDialogVisible, setIsUnlinkDialogVisible] = useState(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const [isFinished, setIsFinished] = useState(false);
+  const { isLeaveRequested, confirmLeave, cancelLeave } = useLeaveConfirmation(
+    form.hasUnsavedText && !isFinished,
+  );
 
-  usePreventRemove(form.hasUnsavedText && !isFinished, ({ data }) => setBlockedAction(data.action));
-
-  // Going back waits for the render that lifts `usePreventRemove`.
+  // Going back waits for the render that disables `useLeaveConfirmation`.
   useEffect(() => {
     if (isFinished) {
       navigation.goBack();
@@ -74,7 +70,9 @@ export function EditTransponderScreen({ route }: StaticScreenProps<ScanResultPar
         <ScreenScroll persistentScrollbar>
           {heightClass !== 'short' && (
             <View style={styles.introduction}>
-              {heightClass === 'tall' && <ChipDrawing width={280} transponderId={form.linkedId} />}
+              {heightClass === 'tall' && (
+                <TransponderIllustration width={280} transponderId={form.linkedId} />
+              )}
               <AppText variant="bodyLarge" color="onSurfaceVariant" isCentered>
                 {t(form.linkedId ? 'transponder.edit.linkedText' : 'transponder.edit.unlinkedText')}
               </AppText>
@@ -105,14 +103,14 @@ export function EditTransponderScreen({ route }: StaticScreenProps<ScanResultPar
         onCancel={() => setIsUnlinkDialogVisible(false)}
       />
       <ConfirmDialog
-        isVisible={blockedAction !== null}
+        isVisible={isLeaveRequested}
         isDestructive
         title={t('transponder.edit.discardTitle')}
         text={t('transponder.edit.discardText')}
         confirmLabel={t('transponder.edit.discardConfirm')}
         cancelLabel={t('transponder.edit.keepEditing')}
-        onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
-        onCancel={() => setBlockedAction(null)}
+        onConfirm={confirmLeave}
+        onCancel={cancelLeave}
       />
       {endSessionDialog}
     </Screen>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { watchPresenceAtom, watchProblemAtom } from '../../../atoms/watchAtoms';
 import { ListRow } from '../../../components/ListRow';
+import { isWatchPaired } from '../../../core/device/WatchTransport';
 import { useLastSyncText } from '../hooks/useLastSyncText';
 
 export function WatchSettingRow() {
@@ -11,16 +12,18 @@ export function WatchSettingRow() {
   const navigation = useNavigation();
   const presence = useAtomValue(watchPresenceAtom);
   const problem = useAtomValue(watchProblemAtom);
-  const when = useLastSyncText();
+  const lastSyncText = useLastSyncText();
 
   function describeStatus(): string {
     if (problem) {
       return t(`watch.problem.${problem}.summary`);
     }
-    if (presence !== 'nearby' && presence !== 'outOfRange') {
+    if (!isWatchPaired(presence)) {
       return t(`watch.row.${presence ?? 'checking'}`);
     }
-    return when ? t(`watch.row.${presence}`, { when }) : t(`watch.row.${presence}NotSynced`);
+    return lastSyncText
+      ? t(`watch.row.${presence}`, { when: lastSyncText })
+      : t(`watch.row.${presence}NotSynced`);
   }
 
   return (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../../components/AppIcon';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import type { WatchPresence } from '../../../core/device/WatchTransport';
+import { isWatchPaired, type WatchPresence } from '../../../core/device/WatchTransport';
 import type { ColorName } from '../../../theme/colors';
 import { spacing } from '../../../theme/spacing';
 import { useLastSyncText } from '../hooks/useLastSyncText';
@@ -26,8 +26,8 @@ interface WatchStatusCardProps {
 
 export function WatchStatusCard({ presence, hasProblem }: WatchStatusCardProps) {
   const { t } = useTranslation();
-  const when = useLastSyncText();
-  const isPaired = presence === 'nearby' || presence === 'outOfRange';
+  const lastSyncText = useLastSyncText();
+  const isPaired = isWatchPaired(presence);
 
   function describeStatus(): string | null {
     if (presence === null || hasProblem) {
@@ -36,7 +36,7 @@ export function WatchStatusCard({ presence, hasProblem }: WatchStatusCardProps) 
     if (!isPaired) {
       return t(`watch.advice.${presence}`);
     }
-    return when ? t('watch.synced', { when }) : t('watch.notSynced');
+    return lastSyncText ? t('watch.synced', { when: lastSyncText }) : t('watch.notSynced');
   }
 
   const description = describeStatus();

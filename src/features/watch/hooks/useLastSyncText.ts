@@ -1,12 +1,11 @@
 import { formatDistanceStrict } from 'date-fns';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useAtomValue } from 'jotai';
 import { useEffect, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { lastWatchSyncAtom } from '../../../atoms/watchAtoms';
 import { useRuntime } from '../../../hooks/useRuntime';
-
-const MINUTE_MS = 60_000;
 
 /** Returns `just now` or `2 minutes ago`, updated each minute; null before the first sync. */
 export function useLastSyncText(): string | null {
@@ -16,7 +15,8 @@ export function useLastSyncText(): string | null {
   const [tickCount, incrementTickCount] = useReducer((count: number) => count + 1, 0);
 
   useEffect(
-    () => (lastSyncAt === null ? undefined : clock.startTimer(MINUTE_MS, incrementTickCount)),
+    () =>
+      lastSyncAt === null ? undefined : clock.startTimer(millisecondsInMinute, incrementTickCount),
     [clock, lastSyncAt, tickCount],
   );
 
@@ -24,7 +24,7 @@ export function useLastSyncText(): string | null {
     return null;
   }
   const nowMs = clock.getWallTimeMs();
-  return nowMs - lastSyncAt < MINUTE_MS
+  return nowMs - lastSyncAt < millisecondsInMinute
     ? t('watch.justNow')
     : formatDistanceStrict(lastSyncAt, nowMs, { addSuffix: true, roundingMethod: 'floor' });
 }

@@ -34,7 +34,7 @@ export function WatchScreen() {
     watchSync.refreshPresence();
   }, [watchSync]);
 
-  async function handleSync(): Promise<void> {
+  async function syncAndReport(): Promise<void> {
     const foundPresence = await watchSync.syncNow();
     if (foundPresence !== 'nearby') {
       showSnackbar({ text: t(`watch.unreachable.${foundPresence}`) });
@@ -58,7 +58,7 @@ export function WatchScreen() {
         icon={needsSetup ? 'magnify' : 'sync'}
         label={t(`watch.${action}.${isSyncing ? 'busyLabel' : 'label'}`)}
         isBusy={isSyncing}
-        onPress={handleSync}
+        onPress={syncAndReport}
         style={styles.action}
       />
     </Screen>

@@ -33,19 +33,19 @@ function IceQualityRow({ ratings }: { ratings: Pair<number | null> }) {
 export function ComparisonTables({ statistics }: { statistics: Pair<RideStatistics> }) {
   const { t } = useTranslation();
   const sections = compareSections(statistics);
-  const totals = mapPair(statistics, (each) => each.totals);
-  const heartRates = mapPair(statistics, (each) => each.heartRate);
+  const totals = mapPair(statistics, (ride) => ride.totals);
+  const heartRates = mapPair(statistics, (ride) => ride.heartRate);
   return (
     <>
       <ComparisonGroup title={t('rides.compare.lapTimes')}>
-        <TimeRow label={t('rides.bestLap')} times={mapPair(statistics, (each) => each.bestLap)} />
+        <TimeRow label={t('rides.bestLap')} times={mapPair(statistics, (ride) => ride.bestLap)} />
         <TimeRow
           label={t('rides.compare.bestFive')}
-          times={mapPair(statistics, (each) => each.bestConsecutiveLaps)}
+          times={mapPair(statistics, (ride) => ride.bestConsecutiveLaps)}
         />
         <TimeRow
           label={t('rides.idealLap')}
-          times={mapPair(statistics, (each) => each.theoreticalBest)}
+          times={mapPair(statistics, (ride) => ride.theoreticalBest)}
         />
       </ComparisonGroup>
       {sections.length > 0 && (

@@ -10,7 +10,7 @@ interface Size {
 export function useLayoutSize(initialSize: Size) {
   const [size, setSize] = useState(initialSize);
   function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A screen that is hidden measures zero.
+    // A screen that another one covers can report a width of 0.
     if (layout.width > 0) {
       setSize({ width: layout.width, height: layout.height });
     }

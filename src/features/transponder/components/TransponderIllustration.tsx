@@ -1,36 +1,31 @@
 import { useTranslation } from 'react-i18next';
-import Svg, { G, Path, Rect, Text } from 'react-native-svg';
+import { G, Path, Rect, Text } from 'react-native-svg';
 
+import { Illustration } from '../../../components/Illustration';
 import { formatTransponderId } from '../../../core/transponder/transponderId';
 import { useAppTheme } from '../../../theme/theme';
 import { fontFamily } from '../../../theme/typography';
 
-const VIEW_WIDTH = 280;
-const VIEW_HEIGHT = 124;
+const VIEW_SIZE = { width: 280, height: 124 };
 
 /** On a grid of 11 by 11: three finder patterns and a few modules. */
 const QR_CODE_PATH =
   'M0 0h5v5H0zM1 1v3h3V1zM2 2h1v1H2zM6 0h5v5H6zM7 1v3h3V1zM8 2h1v1H8zM0 6h5v5H0zM1 7v3h3V7z' +
   'M2 8h1v1H2zM6 6h2v1H7v1H6zM9 6h2v2h-1V7H9zM8 8h1v1H8zM6 9h1v1h2v1H6zM10 9h1v2h-1z';
 
-interface ChipDrawingProps {
+interface TransponderIllustrationProps {
   width: number;
   /** Without one, the chip shows the pattern of an ID. */
   transponderId?: string | null;
 }
 
 /** A transponder on its ankle strap, with the printed ID marked. */
-export function ChipDrawing({ width, transponderId }: ChipDrawingProps) {
+export function TransponderIllustration({ width, transponderId }: TransponderIllustrationProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   return (
-    <Svg
-      aria-hidden
-      width={width}
-      height={(width * VIEW_HEIGHT) / VIEW_WIDTH}
-      viewBox={`0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}`}
-    >
-      <Rect y={34} width={VIEW_WIDTH} height={56} rx={12} fill={colors.outlineVariant} />
+    <Illustration width={width} viewSize={VIEW_SIZE}>
+      <Rect y={34} width={VIEW_SIZE.width} height={56} rx={12} fill={colors.outlineVariant} />
       <Path
         d="M10 42h260M10 82h260"
         stroke={colors.outline}
@@ -68,7 +63,7 @@ export function ChipDrawing({ width, transponderId }: ChipDrawingProps) {
         strokeWidth={2}
       />
       <Text
-        x={VIEW_WIDTH / 2}
+        x={VIEW_SIZE.width / 2}
         y={99}
         fill={colors.primary}
         fontFamily={fontFamily.figure}
@@ -77,6 +72,6 @@ export function ChipDrawing({ width, transponderId }: ChipDrawingProps) {
       >
         {transponderId ? formatTransponderId(transponderId) : t('transponder.field.placeholder')}
       </Text>
-    </Svg>
+    </Illustration>
   );
 }
