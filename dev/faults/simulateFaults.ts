@@ -70,9 +70,7 @@ function setClockError(device: Device, errorMs: number): void {
 /** Lets `statementCount` more statements succeed, so that the failure can fall in mid-transaction. */
 function failWritesAfter({ app }: Device, statementCount: number): void {
   let remainingCount = statementCount;
-  app.services.databases.setFailure(
-    (statement) => statement !== 'ROLLBACK' && remainingCount-- <= 0,
-  );
+  app.services.databases.setFailure(() => remainingCount-- <= 0);
 }
 
 async function relaunch(device: Device): Promise<void> {

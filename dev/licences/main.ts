@@ -28,9 +28,15 @@ function readPackageLicence(directory: string): typeof FONT_LICENCE {
   return { name, licence: license, text };
 }
 
-/** Joins the lines of each paragraph, so that the text wraps at the width of a phone. */
+/**
+ * Joins the lines of each paragraph, so that the text wraps at the width of a phone. A line of
+ * dashes ends a paragraph.
+ */
 function unwrapParagraphs(text: string): string {
-  const paragraphs = text.trim().split(/\r?\n\s*\n/);
+  const paragraphs = text
+    .replace(/^[ \t]*-{3,}[ \t]*$/gm, '')
+    .trim()
+    .split(/\r?\n\s*\n/);
   return paragraphs.map((paragraph) => paragraph.replace(/\s+/g, ' ').trim()).join('\n\n');
 }
 

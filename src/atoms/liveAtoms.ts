@@ -4,7 +4,7 @@ import { settingsAtom } from './runtimeAtoms';
 import { feedStatusAtom, sessionPhaseAtom, sessionRecordAtom } from './sessionAtoms';
 
 export type LiveStatus =
-  'noTransponder' | 'waiting' | 'connected' | 'offline' | 'testMode' | 'stopped';
+  'noTransponder' | 'waiting' | 'connecting' | 'connected' | 'offline' | 'testMode' | 'stopped';
 
 export const liveStatusAtom = atom((get): LiveStatus => {
   const { testMode, transponderId } = get(settingsAtom);
@@ -20,5 +20,10 @@ export const liveStatusAtom = atom((get): LiveStatus => {
   if (get(feedStatusAtom) === 'offline') {
     return 'offline';
   }
-  return get(sessionRecordAtom)?.passings.length ? 'connected' : 'waiting';
+  if (!get(sessionRecordAtom)?.passings.length) {
+    return 'waiting';
+  }
+  // Stop closes the subscription before the ride is stored, and that is no reconnection.
+  const isAwaitingReply = get(feedStatusAtom) === null && get(sessionPhaseAtom) !== 'stopping';
+  return isAwaitingReply ? 'connecting' : 'connected';
 });

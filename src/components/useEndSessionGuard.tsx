@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isSessionRunning } from '../core/session/recorder';
@@ -12,35 +12,44 @@ import { ConfirmDialog } from './ConfirmDialog';
 export function useEndSessionGuard() {
   const { t } = useTranslation();
   const { recorder } = useRuntime();
-  const [pending, setPending] = useState<{ action(): void } | null>(null);
+  const pendingActionRef = useRef<(() => void) | null>(null);
+  const [isVisible, setIsVisible] = useState(false);
   const [isStopping, setIsStopping] = useState(false);
 
   function runOutsideSession(action: () => void): void {
     if (isSessionRunning(recorder.phase.get())) {
-      setPending({ action });
+      pendingActionRef.current = action;
+      setIsVisible(true);
     } else {
       action();
     }
+  }
+
+  function closeDialog(): void {
+    pendingActionRef.current = null;
+    setIsVisible(false);
   }
 
   async function stopAndRun(): Promise<void> {
     setIsStopping(true);
     await recorder.stop();
     setIsStopping(false);
-    setPending(null);
-    pending?.action();
+    // Null when the dialog was dismissed during the stop.
+    const action = pendingActionRef.current;
+    closeDialog();
+    action?.();
   }
 
   const endSessionDialog = (
     <ConfirmDialog
-      isVisible={pending !== null}
+      isVisible={isVisible}
       title={t('common.endSession.title')}
       text={t('common.endSession.text')}
       confirmLabel={t('common.endSession.confirm')}
       cancelLabel={t('common.endSession.cancel')}
       isBusy={isStopping}
       onConfirm={stopAndRun}
-      onCancel={() => setPending(null)}
+      onCancel={closeDialog}
     />
   );
 

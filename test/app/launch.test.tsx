@@ -62,3 +62,18 @@ it('opens Live when the notification is pressed', async () => {
 
   expect(screen.getByRole('heading', { name: 'Live' })).toBeOnTheScreen();
 });
+
+it('does not claim a connection after a relaunch until the feed replies', async () => {
+  const app = await renderApp();
+  await actAndSettle(() => skateSession(app, [35_200]));
+  screen.unmount();
+
+  await renderApp({
+    ...app.terminate(),
+    prepare: ({ timingFeed }) => ({
+      timingFeed: { ...timingFeed, fetchSince: () => new Promise(() => undefined) },
+    }),
+  });
+
+  expect(screen.getByText('Connecting…')).toBeOnTheScreen();
+});

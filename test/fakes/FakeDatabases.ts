@@ -31,6 +31,11 @@ function queryRows<Row>(connection: SqlJsDatabase, text: string, parameters?: Sq
   }
 }
 
+function exportCommitted(connection: SqlJsDatabase): Uint8Array {
+  // export() refuses an open transaction. SAVEPOINT lets ROLLBACK succeed also without one.
+  return connection.run('SAVEPOINT export; ROLLBACK').export();
+}
+
 /** Real SQLite, compiled to WebAssembly, on an in-memory file system. */
 export function createFakeDatabases(sqlJs: SqlJsStatic, fileSystem: FakeFileSystem): FakeDatabases {
   const statements = createEmitter<string>();
@@ -50,7 +55,7 @@ export function createFakeDatabases(sqlJs: SqlJsStatic, fileSystem: FakeFileSyst
         return rows;
       },
       close() {
-        fileSystem.set(path, connection.export());
+        fileSystem.set(path, exportCommitted(connection));
         connections.delete(path);
         connection.close();
       },
@@ -67,14 +72,14 @@ export function createFakeDatabases(sqlJs: SqlJsStatic, fileSystem: FakeFileSyst
     terminate() {
       shouldFail = () => true;
       for (const [path, connection] of connections) {
-        fileSystem.set(path, connection.export());
+        fileSystem.set(path, exportCommitted(connection));
         connection.close();
       }
     },
     flushRideDatabase() {
       const connection = connections.get(RIDE_DATABASE_PATH);
       if (connection) {
-        fileSystem.set(RIDE_DATABASE_PATH, connection.export());
+        fileSystem.set(RIDE_DATABASE_PATH, exportCommitted(connection));
         // export() reopens the connection, which resets its pragmas.
         connection.run('PRAGMA foreign_keys = ON');
       }

@@ -5,8 +5,8 @@ export const launchScenarios: Scenario[] = [
     name: 'launch-splash',
     prepare: (page) =>
       page.evaluate(() => {
-        const { fakes, runtime } = window.lapboard;
-        fakes.databases.openRideDatabase = () => new Promise(() => undefined);
+        const { runtime } = window.lapboard;
+        runtime.settings.load = () => new Promise(() => undefined);
         runtime.launch();
       }),
   },

@@ -5,6 +5,7 @@ import type { RideRecord } from '../../models/Ride';
 import type { CoreContext } from '../runtime';
 import { type LapReference, selectBestLapBetween } from '../storage/lapTable';
 import { findBestLap, findFastest } from '../timing/laps';
+import { subscribeToForeground } from '../util/foreground';
 import { createState, type State } from '../util/state';
 import { createTimer } from '../util/timer';
 import type { Recorder } from './recorder';
@@ -71,7 +72,7 @@ export function createDayBestTracker(
 
   rides.sessionRecord.subscribe((record, previous) => record?.laps !== previous?.laps && refresh());
   rides.savedRidesRevision.subscribe(refresh);
-  services.appState.subscribe((isForeground) => isForeground && refresh());
+  subscribeToForeground(services.appState, refresh);
 
   return { ...state, refresh };
 }

@@ -4,6 +4,7 @@ import type { Ride } from '../../models/Ride';
 import type { FeedStatus } from '../feed/TimingFeed';
 import type { CoreContext } from '../runtime';
 import { selectIncompleteRideIds, selectRide } from '../storage/rideTable';
+import { subscribeToForeground } from '../util/foreground';
 import type { State } from '../util/state';
 import { fetchRidePassings } from './rideFeed';
 import type { RideWriter } from './rideWriter';
@@ -42,7 +43,7 @@ export function startIncompleteRideBackfill(
   const mutex = new Mutex();
   const runBackfill = () => mutex.runExclusive(() => backfillIncompleteRides(context, writer));
 
-  appState.subscribe((isForeground) => isForeground && runBackfill());
+  subscribeToForeground(appState, runBackfill);
   network.subscribe((isConnected) => isConnected && runBackfill());
   feedStatus.subscribe((status) => status === 'connected' && runBackfill());
   runBackfill();

@@ -1,18 +1,20 @@
 import { z } from 'zod';
 
-import { parseOrThrow } from '../../models/parseOrThrow';
-import { type RinkLayout } from '../../models/RinkLayout';
+import type { RinkLayout } from '../../models/RinkLayout';
 import { type Settings, settingsSchema } from '../../models/Settings';
 import type { DeviceServices } from '../device/DeviceServices';
 import { resolveFinishLoop } from '../timing/layout';
+import { parseJson } from '../util/parseJson';
 import { createState, type State, type Store } from '../util/state';
 import { createWriteQueue } from './writeQueue';
 
 export const SETTINGS_KEY = 'settings';
+export const CORRUPT_SETTINGS_KEY = 'corruptSettings';
 const SETTINGS_VERSION = 1;
 
 export const SHARED_SETTING_NAMES = settingsSchema.shape.editedAt.keyof().options;
 
+const envelopeSchema = z.object({ version: z.int() });
 const storedSettingsSchema = z.object({
   version: z.literal(SETTINGS_VERSION),
   settings: settingsSchema,
@@ -20,7 +22,10 @@ const storedSettingsSchema = z.object({
 
 export interface SettingsStore extends State<Settings> {
   isSaveFailing: State<boolean>;
-  /** Rejects when the stored settings are unreadable, and leaves them as they are. */
+  /**
+   * Rejects when the stored settings have a newer version, and leaves them as they are. Corrupt
+   * settings are copied to `CORRUPT_SETTINGS_KEY`, and the defaults apply.
+   */
   load(): Promise<void>;
   /**
    * Applies `changes` at once and saves them, with retries. Stamps `editedAt` for each changed
@@ -47,6 +52,16 @@ function createDefaultSettings(layout: RinkLayout): Settings {
   };
 }
 
+/** Returns null when `json` is corrupt. Throws when it has a newer version. */
+function parseStoredSettings(json: string): Settings | null {
+  const stored = parseJson(json);
+  const version = envelopeSchema.safeParse(stored).data?.version;
+  if (version !== undefined && version > SETTINGS_VERSION) {
+    throw new Error(`Stored settings are at version ${version}, newer than ${SETTINGS_VERSION}`);
+  }
+  return storedSettingsSchema.safeParse(stored).data?.settings ?? null;
+}
+
 function stampEdits(current: Settings, changes: Partial<Settings>, wallTimeMs: number) {
   const editedAt = { ...current.editedAt };
   for (const name of SHARED_SETTING_NAMES) {
@@ -71,10 +86,14 @@ export function createSettingsStore(
 
     async load() {
       const json = await keyValueStore.getItem(SETTINGS_KEY);
-      if (json !== null) {
-        setSettings(
-          parseOrThrow(storedSettingsSchema, JSON.parse(json), 'Stored settings').settings,
-        );
+      if (json === null) {
+        return;
+      }
+      const settings = parseStoredSettings(json);
+      if (settings) {
+        setSettings(settings);
+      } else {
+        await keyValueStore.setItem(CORRUPT_SETTINGS_KEY, json);
       }
     },
 

@@ -7,8 +7,9 @@ export async function runInTransaction<Result>(
   sql: SqlExecutor,
   operation: () => Promise<Result>,
 ): Promise<Result> {
-  await sql.execute('BEGIN IMMEDIATE');
   try {
+    // BEGIN fails in a transaction that a failed ROLLBACK left open. The handler below ends that one.
+    await sql.execute('BEGIN IMMEDIATE');
     const result = await operation();
     await sql.execute('COMMIT');
     return result;

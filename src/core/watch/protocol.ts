@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { isPlausibleBpm } from '../../models/HeartRateSample';
 import { ridePassingSchema, timestampSchema } from '../../models/Passing';
 import { rideSchema } from '../../models/Ride';
+import { parseJson } from '../util/parseJson';
 import { type SharedSettings, sharedSettingsSchema } from './sharedSettings';
 
 const PROTOCOL_VERSION = 1;
@@ -58,14 +59,6 @@ export const rejectionReasonSchema = z.enum(['corrupt', 'tooLarge', 'newerVersio
 export type RejectionReason = z.infer<typeof rejectionReasonSchema>;
 
 export type DecodedPayload = WatchMessage | { type: 'rejected'; reason: RejectionReason };
-
-function parseJson(payload: string): unknown {
-  try {
-    return JSON.parse(payload);
-  } catch {
-    return undefined;
-  }
-}
 
 /** Never throws. The caller refuses a payload above `MAX_RIDE_BYTES` without reading it. */
 export function decodeWatchPayload(payload: string, byteCount: number): DecodedPayload {

@@ -7,7 +7,7 @@ import { selectClosedRanges } from '../../../src/core/storage/rideRanges';
 import { createPersistentState } from '../../fakes/createFakeServices';
 import { RIDE_DATABASE_PATH } from '../../fakes/FakeDatabases';
 import expectedContent from '../../fixtures/rides-v1.expected.json';
-import { readStoredRides, skateSession } from '../../support/storedRides';
+import { readStoredLapDurations, readStoredRides, skateSession } from '../../support/storedRides';
 
 function launchWithDatabaseFile(bytes) {
   const persistentState = createPersistentState();
@@ -112,4 +112,16 @@ it('writes no lap for a passing in mid-lap', async () => {
   await app.skater.crossLoop('corner1Exit', 9000);
 
   expect(statements.filter((statement) => /(INTO|DELETE FROM) laps/.test(statement))).toEqual([]);
+});
+
+it('saves later laps after a failed ROLLBACK', async () => {
+  const app = await launchHeadlessApp();
+  await skateSession(app, [35_200]);
+  app.services.databases.setFailure((statement) => ['COMMIT', 'ROLLBACK'].includes(statement));
+  await app.skater.crossLoop('finish', 34_100);
+
+  app.services.databases.setFailure(null);
+  await app.skater.crossLoop('finish', 36_000);
+
+  expect(await readStoredLapDurations(app)).toEqual([[35_200, 34_100, 36_000]]);
 });

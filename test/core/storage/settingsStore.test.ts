@@ -1,6 +1,6 @@
 import { launchHeadlessApp } from '../../../dev/launchHeadlessApp';
 import { SAMPLE_START_MS } from '../../../dev/sampleData';
-import { SETTINGS_KEY } from '../../../src/core/storage/settingsStore';
+import { CORRUPT_SETTINGS_KEY, SETTINGS_KEY } from '../../../src/core/storage/settingsStore';
 import { createPersistentState } from '../../fakes/createFakeServices';
 import fixture from '../../fixtures/settings-v1.json';
 
@@ -42,4 +42,22 @@ it('dates a later edit later, also after the device clock was set back', async (
   runtime.settings.update({ lane: 'warmup' });
 
   expect(runtime.settings.get().editedAt.lane).toBe(SAMPLE_START_MS + 1);
+});
+
+describe.each([
+  ['truncated JSON', '{"version":1,"sett'],
+  ['an invalid field', JSON.stringify({ ...fixture, settings: { ...fixture.settings, lane: 7 } })],
+])('settings with %s', (_description, json) => {
+  it('launch with the defaults', async () => {
+    const { runtime } = await launchWithStoredSettings(json);
+
+    expect(runtime.launchState.get().status).toBe('ready');
+    expect(runtime.settings.get().isFirstRunComplete).toBe(false);
+  });
+
+  it('are kept under another key', async () => {
+    const { persistentState } = await launchWithStoredSettings(json);
+
+    expect(persistentState.storedItems.get(CORRUPT_SETTINGS_KEY)).toBe(json);
+  });
 });

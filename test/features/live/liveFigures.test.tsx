@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createSamplePassing } from '../../../dev/scriptedSkater';
 import { actAndSettle, renderApp } from '../../support/renderApp';
@@ -70,6 +70,15 @@ it('shows a dash for a speed that is 60 s old', async () => {
   const { services } = await renderAfterLaps([36_000]);
 
   await actAndSettle(() => services.clock.advance(60_000));
+
+  expect(screen.getByTestId('live-speed')).toHaveTextContent(/–/);
+});
+
+it('shows a dash for a speed that appeared and expired between two ticks', async () => {
+  const app = await renderApp();
+  await act(() => skateSession(app, [36_000]));
+
+  await actAndSettle(() => app.services.clock.advance(60_000));
 
   expect(screen.getByTestId('live-speed')).toHaveTextContent(/–/);
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { version } from '../../../package.json';
 import { darkColors } from '../../../src/theme/colors';
@@ -57,6 +57,23 @@ describe('changing the finish loop during a session', () => {
 
     expect(runtime.settings.get().finishLoopId).toBe('finish');
     expect(runtime.recorder.phase.get()).toBe('recording');
+  });
+
+  it('changes nothing when the dialog is dismissed while the ride is being saved', async () => {
+    const { runtime, services } = await requestChange();
+    let resolveBackfill;
+    jest
+      .spyOn(services.timingFeed, 'fetchSince')
+      .mockReturnValueOnce(new Promise((resolve) => (resolveBackfill = resolve)));
+    await actAndSettle(() => {
+      fireEvent.press(screen.getByRole('button', { name: 'End session' }));
+    });
+
+    await actAndSettle(() => fireEvent.press(screen.getByLabelText('Close modal')));
+    await actAndSettle(() => resolveBackfill([]));
+
+    expect(runtime.recorder.phase.get()).toBe('stopped');
+    expect(runtime.settings.get().finishLoopId).toBe('finish');
   });
 
   it('saves the ride first when the skater ends the session', async () => {

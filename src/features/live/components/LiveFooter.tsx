@@ -40,7 +40,7 @@ function EarlierLaps({ laps }: { laps: Lap[] }) {
 function useHint() {
   const status = useAtomValue(liveStatusAtom);
   const isRunning = useAtomValue(isSessionRunningAtom);
-  if (status === 'waiting' || status === 'connected') {
+  if (status === 'waiting' || status === 'connecting' || status === 'connected') {
     return isRunning ? 'recording' : 'ready';
   }
   return status;

@@ -11,6 +11,7 @@ import { Chip } from './Chip';
 const APPEARANCES: Record<LiveStatus, { icon: IconName; color: ColorName }> = {
   noTransponder: { icon: 'link-variant-off', color: 'onSurfaceVariant' },
   waiting: { icon: 'timer-sand', color: 'primary' },
+  connecting: { icon: 'timer-sand', color: 'primary' },
   connected: { icon: 'access-point', color: 'fastest' },
   offline: { icon: 'wifi-off', color: 'slowest' },
   testMode: { icon: 'flask-outline', color: 'primary' },

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useReducer } from 'react';
 
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useRuntime } from '../../../hooks/useRuntime';
@@ -14,15 +14,19 @@ export function useFeedTimeValue<Value>(compute: (feedTimeMs: number) => Value):
   const { getFeedTimeMs } = useRuntime().recorder;
   const isActive = useIsScreenActive();
   const value = compute(getFeedTimeMs());
-  const [, setRenderedValue] = useState(value);
+  const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
 
   useEffect(() => {
     if (!isActive) {
       return undefined;
     }
-    const interval = setInterval(() => setRenderedValue(compute(getFeedTimeMs())), TICK_MS);
+    const interval = setInterval(() => {
+      if (compute(getFeedTimeMs()) !== value) {
+        forceRender();
+      }
+    }, TICK_MS);
     return () => clearInterval(interval);
-  }, [compute, getFeedTimeMs, isActive]);
+  }, [compute, getFeedTimeMs, isActive, value]);
 
   return value;
 }

@@ -47,7 +47,7 @@ export function LiveScreen() {
   const width = body.width - 2 * spacing.base;
   const isCompact = body.height < COMPACT_HEIGHT;
   const trackHeight = Math.max(MIN_TRACK_HEIGHT, body.height - COMPACT_CARDS_HEIGHT);
-  const trackWidth = Math.min(width, trackHeight * MAP_ASPECT_RATIO);
+  const trackWidth = Math.floor(Math.min(width, trackHeight * MAP_ASPECT_RATIO));
   const requestStop = () => setIsStopRequested(true);
 
   return (

@@ -34,7 +34,7 @@ function LicenceRow({ name, licence, text }: (typeof licences)[number]) {
 export function LicencesScreen() {
   const { t } = useTranslation();
   return (
-    <Screen title={t('settings.licences.title')}>
+    <Screen title={t('settings.licences.screenTitle')}>
       <FlatList
         data={licences}
         initialNumToRender={20}
