@@ -15,7 +15,7 @@ export interface SectionOutline {
 }
 
 /** Returns the ID of the loop at which section `index` (from 0) starts. The first is `finish`. */
-export function getSampleLoopId(index: number): string {
+function getSampleLoopId(index: number): string {
   return index === 0 ? 'finish' : `loop${index + 1}`;
 }
 

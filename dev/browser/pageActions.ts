@@ -26,3 +26,16 @@ export async function skateSession(page: Page, lapDurationsMs: number[]): Promis
 export async function advanceClock(page: Page, durationMs: number): Promise<void> {
   await page.evaluate((delayMs) => window.lapboard.clock.advance(delayMs), durationMs);
 }
+
+export async function selectRadio(page: Page, name: string): Promise<void> {
+  await page.getByRole('radio', { name }).click();
+}
+
+export async function typeTransponderId(page: Page, text: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'Transponder ID' }).fill(text);
+}
+
+/** Makes every later SQL statement fail. */
+export async function failDatabase(page: Page): Promise<void> {
+  await page.evaluate(() => window.lapboard.fakes.databases.setFailure(() => true));
+}

@@ -15,6 +15,7 @@ import * as seed from '../seed/seedRides';
 import { seedSeason } from '../seed/seedSeason';
 import { createBrowserFileService, createYieldingDatabases } from './browserFiles';
 import { browserKeyValueStore, loadRideDatabase, saveRideDatabaseOnCommit } from './browserStorage';
+import type { PreviewHandle } from './PreviewHandle';
 import { readPreviewParameters } from './previewParameters';
 
 const parameters = readPreviewParameters();
@@ -72,4 +73,4 @@ if (parameters.seed) {
 }
 
 const skater = createScriptedSkater(fakeClock, fakes.timingFeed, rink.layout);
-window.lapboard = { runtime, fakes, clock: fakeClock, skater, seed };
+window.lapboard = { runtime, fakes, clock: fakeClock, skater, seed } satisfies PreviewHandle;

@@ -7,7 +7,7 @@ import type { RideTransaction } from '../../src/core/storage/rideTransaction';
 import type { RideRecord } from '../../src/models/Ride';
 import { type GeneratedRide, generateRide, type RideParameters } from './generateRide';
 
-const THREE_A_WEEK_MS = millisecondsInWeek / 3;
+const RIDE_INTERVAL_MS = millisecondsInWeek / 3;
 
 export async function saveGeneratedRide(
   transaction: RideTransaction,
@@ -30,14 +30,12 @@ export function seedRide(
 
 interface SeriesParameters extends Omit<RideParameters, 'startMs' | 'randomSeed'> {
   rideCount: number;
-  /** From one ride's start to the next. Defaults to three rides a week. */
-  intervalMs?: number;
 }
 
-/** Stores rides that go back in time from now, in one transaction. Returns their IDs, newest first. */
+/** Stores three rides a week, back from now, in one transaction. Returns their IDs, newest first. */
 export function seedRides(
   { rides, rink, services }: CoreContext,
-  { rideCount, intervalMs = THREE_A_WEEK_MS, ...parameters }: SeriesParameters,
+  { rideCount, ...parameters }: SeriesParameters,
 ): Promise<string[]> {
   const nowMs = services.clock.getWallTimeMs();
   return rides.write(async (transaction) => {
@@ -46,7 +44,7 @@ export function seedRides(
       const generated = generateRide({
         layout: rink.layout,
         ...parameters,
-        startMs: nowMs - ordinal * intervalMs,
+        startMs: nowMs - ordinal * RIDE_INTERVAL_MS,
         randomSeed: ordinal,
       });
       await saveGeneratedRide(transaction, generated);

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { HeadlessApp } from '../../dev/launchHeadlessApp';
 import { PAIRED_STRAP_OPTIONS } from '../support/heartRate';
 import { actAndSettle, openTab, pressButton, renderApp } from '../support/renderApp';
+import { stopAndSaveSession } from '../support/sessionScreens';
 
 async function pairStrapFromSettings({ services }: HeadlessApp) {
   await openTab('Settings');
@@ -16,11 +17,6 @@ async function pairStrapFromSettings({ services }: HeadlessApp) {
 
 function skateLaps({ skater }: HeadlessApp, lapDurationsMs: number[]) {
   return actAndSettle(() => skater.skateLaps(lapDurationsMs));
-}
-
-async function stopAndOpenRide() {
-  await pressButton('Stop session');
-  await pressButton('Stop and save');
 }
 
 /** Each unbroken run of samples is one subpath, which starts with a move command. */
@@ -43,7 +39,7 @@ it("check 10: the strap's samples are stored in the ride graph", async () => {
 
   await actAndSettle(() => app.skater.crossLoop('finish'));
   await skateLaps(app, [35_200, 34_100]);
-  await stopAndOpenRide();
+  await stopAndSaveSession();
 
   expect(screen.getByText('avg 150 · max 150 bpm')).toBeOnTheScreen();
   expect(countHeartRateRuns()).toBe(1);
@@ -62,6 +58,6 @@ it('shows a dash, a gap in the graph, then 155 for a strap that is gone for 60 s
   await skateLaps(app, [34_100]);
   expect(screen.getByTestId('heart-rate')).toHaveTextContent(/155bpm/);
 
-  await stopAndOpenRide();
+  await stopAndSaveSession();
   expect(countHeartRateRuns()).toBe(2);
 });

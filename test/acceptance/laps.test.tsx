@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { LINKED_SETTINGS } from '../../dev/sampleData';
-import { getLapLabels, renderLapsTab } from '../features/laps/lapScreens';
+import { getLapLabels, renderLapsTab } from '../support/lapScreens';
 import { actAndSettle } from '../support/renderApp';
 
 it('check 3: finish passings 35.20 and 34.10 s apart list two laps, the second as the best', async () => {

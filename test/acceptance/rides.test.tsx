@@ -1,24 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  actAndSettle,
-  openTab,
-  pressButton,
-  pressControl,
-  relaunchApp,
-  renderApp,
-} from '../support/renderApp';
+import { openTab, pressButton, pressControl, relaunchApp } from '../support/renderApp';
 import { renderRideDetail, typeNote } from '../support/rideScreens';
-import { skateSession } from '../support/storedRides';
+import { renderSession, stopAndSaveSession } from '../support/sessionScreens';
 
 const EMPTY_TEXT = 'No rides yet — start a session on Live.';
 const RIDE_NAME = /Saturday 9 January/;
 
 async function stopSessionOfThreeLaps() {
-  const app = await renderApp();
-  await actAndSettle(() => skateSession(app, [35_200, 34_100, 36_000]));
-  await pressButton('Stop session');
-  await pressButton('Stop and save');
+  const app = await renderSession([35_200, 34_100, 36_000]);
+  await stopAndSaveSession();
   return app;
 }
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { actAndSettle, openTab, pressButton, renderApp } from '../support/renderApp';
-import { skateSession } from '../support/storedRides';
+import { renderSession, stopAndSaveSession } from '../support/sessionScreens';
 
 it('check 5: a 100 m section in 9.00 s shows 40.0 km/h before the lap ends', async () => {
   const { skater } = await renderApp();
@@ -15,8 +15,7 @@ it('check 5: a 100 m section in 9.00 s shows 40.0 km/h before the lap ends', asy
 
 describe('check 7: with the network cut', () => {
   async function cutNetworkInMidRide() {
-    const app = await renderApp();
-    await actAndSettle(() => skateSession(app, [35_200]));
+    const app = await renderSession([35_200]);
     await actAndSettle(() => app.services.timingFeed.setOffline(true));
     await actAndSettle(() => app.skater.skateLaps([34_100, 36_000]));
     return app;
@@ -61,8 +60,7 @@ describe('check 12: in test mode without a transponder', () => {
   it('the saved ride is labelled Test', async () => {
     await skateTestSession();
 
-    await pressButton('Stop session');
-    await pressButton('Stop and save');
+    await stopAndSaveSession();
     await pressButton('Back');
     await openTab('Rides');
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderFreshInstall, saveId } from '../features/transponder/transponderScreens';
 import { pressButton } from '../support/renderApp';
+import { renderFreshInstall, saveId } from '../support/transponderScreens';
 
 it('check 1: saving a typed ID on first run leads to Live, waiting for the first passing', async () => {
   await renderFreshInstall();

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
-import { openLap, renderLapsTab } from '../features/laps/lapScreens';
-import { renderFreshInstall, saveId } from '../features/transponder/transponderScreens';
 import { PAIRED_STRAP_OPTIONS } from '../support/heartRate';
+import { openLap, renderLapsTab } from '../support/lapScreens';
 import { openTab, pressButton, renderApp } from '../support/renderApp';
 import { renderRideDetail, renderRidesTab } from '../support/rideScreens';
+import { renderFreshInstall, saveId } from '../support/transponderScreens';
 
 /** Android creates no native view for a View that only lays out, and so drops its ARIA props. */
 function listFlattenedAriaProps() {

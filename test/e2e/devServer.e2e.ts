@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 
-import { pressButton } from '../../dev/browser/pageActions';
+import { pressButton, typeTransponderId } from '../../dev/browser/pageActions';
 import { launchChromium } from '../../dev/browser/previewHost';
 import { createViteConfig } from '../../dev/preview/viteConfig';
 
@@ -19,7 +19,7 @@ it('times a section of the simulated skater on the development server', async (c
   page.on('pageerror', (error) => errors.push(error));
 
   await page.goto(server.resolvedUrls!.local[0]!);
-  await page.getByRole('textbox', { name: 'Transponder ID' }).fill('ab-12345');
+  await typeTransponderId(page, 'ab-12345');
   await pressButton(page, 'Save');
 
   await page

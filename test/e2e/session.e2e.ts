@@ -3,7 +3,7 @@ import { after, before, it } from 'node:test';
 
 import type { Page } from 'playwright-core';
 
-import { openTab, pressButton } from '../../dev/browser/pageActions';
+import { openTab, pressButton, typeTransponderId } from '../../dev/browser/pageActions';
 import { type PreviewHost, startPreviewHost, waitForLaunch } from '../../dev/browser/previewHost';
 import { postPassings, setRinkOffline } from '../../dev/browser/rinkClient';
 import { createSamplePassing } from '../../dev/scriptedSkater';
@@ -23,7 +23,7 @@ after(() => host.close());
 /** Links a transponder that no other test uses, since the tests share one rink. */
 async function linkNewSkater(page: Page) {
   const transponderId = `EE${10_000 + (skaterCount += 1)}`;
-  await page.getByRole('textbox', { name: 'Transponder ID' }).fill(transponderId);
+  await typeTransponderId(page, transponderId);
   await pressButton(page, 'Save');
   await page.waitForFunction(
     () => window.lapboard.runtime.recorder.feedStatus.get() === 'connected',

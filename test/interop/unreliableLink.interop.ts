@@ -8,7 +8,7 @@ import { isSessionRunning } from '../../src/core/session/recorder';
 import { updateRide } from '../../src/core/storage/rideEdits';
 import { selectSharedSettings } from '../../src/core/watch/sharedSettings';
 import { laneSchema } from '../../src/models/RinkLayout';
-import { readRides } from '../support/watchSyncSupport';
+import { readRidesWithSamples } from '../support/storedRides';
 import { createDevicePair, type DevicePair } from './devicePair';
 
 const SEED = 20270109;
@@ -65,13 +65,13 @@ type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : nev
 
 async function stopPhoneSession(pair: DevicePair, expectations: Expectations): Promise<void> {
   await pair.getPhone().runtime.recorder.stop();
-  for (const { passings } of await readRides(pair.getPhone())) {
+  for (const { passings } of await readRidesWithSamples(pair.getPhone())) {
     passings.forEach(({ passingId }) => expectations.passingIds.add(passingId));
   }
 }
 
 async function annotateRides(pair: DevicePair, { notesByRideId }: Expectations): Promise<void> {
-  for (const { ride } of await readRides(pair.getPhone())) {
+  for (const { ride } of await readRidesWithSamples(pair.getPhone())) {
     if (ride.state === 'finished') {
       const note = `${ride.note}+`;
       await updateRide(pair.getPhone().runtime.rides, ride.id, () => ({ note }));
@@ -144,7 +144,7 @@ function listDuplicates<Value>(values: Value[]): Value[] {
 
 async function assertConvergence(pair: DevicePair, expectations: Expectations): Promise<void> {
   const { rides: watchRides, settings: watchSettings } = pair.getWatch();
-  const rides = await readRides(pair.getPhone());
+  const rides = await readRidesWithSamples(pair.getPhone());
   const passingIds = rides.flatMap(({ passings }) => passings.map(({ passingId }) => passingId));
   const sampleTimesMs = rides.flatMap(({ samples }) => samples.map((sample) => sample.timestampMs));
   const expectedIds = new Set([

@@ -4,7 +4,7 @@ import { after, beforeEach, describe, it } from 'node:test';
 import { SAMPLE_TRANSPONDER_ID } from '../../dev/sampleData';
 import { startWatchDriver } from '../../dev/wear/watchDriver';
 import { deleteRide } from '../../src/core/storage/rideEdits';
-import { readLapCounts, readRides } from '../support/watchSyncSupport';
+import { readLapCounts, readRidesWithSamples } from '../support/storedRides';
 import { createDevicePair, type DevicePair } from './devicePair';
 
 describe('the Kotlin core and the TypeScript runtime', () => {
@@ -40,7 +40,7 @@ describe('the Kotlin core and the TypeScript runtime', () => {
 
     await pair.exchangePackets();
 
-    const [stored] = await readRides(pair.getPhone());
+    const [stored] = await readRidesWithSamples(pair.getPhone());
     assert.equal(stored?.ride.recordedBy, 'watch');
     assert.deepEqual(stored.passings, passings);
     assert.equal(stored.samples.length, 130);
@@ -89,7 +89,7 @@ describe('the Kotlin core and the TypeScript runtime', () => {
 
     await pair.exchangePackets();
 
-    assert.deepEqual(await readRides(pair.getPhone()), []);
+    assert.deepEqual(await readRidesWithSamples(pair.getPhone()), []);
     assert.deepEqual(listAcknowledgements(), [{ revision: 1, isOnPhone: true }]);
   });
 
@@ -102,7 +102,7 @@ describe('the Kotlin core and the TypeScript runtime', () => {
 
     await pair.exchangePackets();
 
-    const rides = await readRides(pair.getPhone());
+    const rides = await readRidesWithSamples(pair.getPhone());
     assert.deepEqual(rides.map(({ ride }) => [ride.recordedBy, ride.isTest]).sort(), [
       ['phone', true],
       ['watch', true],

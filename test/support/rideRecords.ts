@@ -8,21 +8,21 @@ import { orderSections } from '../../src/core/timing/layout';
 import type { HeartRateSample } from '../../src/models/HeartRateSample';
 import type { Ride, RideRecord } from '../../src/models/Ride';
 
-/** A lap is its section times, or one time when only the finish loop was read. */
-export function createRideRecord(
-  lapTimesMs: (number | number[])[],
-  rideFields: Partial<Ride> = {},
-): RideRecord {
+/** A lap's section times, or its one time when only the finish loop was read. */
+export type LapTiming = number | number[];
+
+/** Builds a finished ride whose first finish passing is at `SAMPLE_START_MS`. */
+export function createRideRecord(timings: LapTiming[], rideFields: Partial<Ride> = {}): RideRecord {
   const { ride } = generateRide({ lapCount: 0, rideFields });
   const sections = orderSections(ride.layout, ride.finishLoopId);
-  const crossings = lapTimesMs.flatMap((lap) =>
+  const crossings = timings.flatMap((lap) =>
     Array.isArray(lap)
       ? lap.map((durationMs, index) => ({ loopId: sections[index]!.toLoopId, durationMs }))
-      : [{ loopId: 'finish', durationMs: lap }],
+      : [{ loopId: ride.finishLoopId, durationMs: lap }],
   );
   const offsetsMs = cumsum(crossings, ({ durationMs }) => durationMs);
   const passings = [
-    createSamplePassing('finish', SAMPLE_START_MS),
+    createSamplePassing(ride.finishLoopId, SAMPLE_START_MS),
     ...crossings.map(({ loopId }, index) =>
       createSamplePassing(loopId, SAMPLE_START_MS + offsetsMs[index]!),
     ),
@@ -38,4 +38,9 @@ export function createSamples(bpmBySecond: Record<number, number>): HeartRateSam
     bpm,
     source: 'strap',
   }));
+}
+
+/** `localTime` has the form `2027-01-09T19:05`. */
+export function parseLocalTimeMs(localTime: string): number {
+  return new Date(localTime).getTime();
 }

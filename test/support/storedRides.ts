@@ -1,4 +1,5 @@
 import type { HeadlessApp } from '../../dev/launchHeadlessApp';
+import { selectHeartRateSamples } from '../../src/core/storage/heartRateTable';
 import { selectRideRecord } from '../../src/core/storage/rideRecords';
 import type { RideRecord } from '../../src/models/Ride';
 
@@ -16,8 +17,18 @@ export async function readStoredLapDurations(app: HeadlessApp): Promise<number[]
   return (await readStoredRides(app)).map(({ laps }) => laps.map((lap) => lap.durationMs));
 }
 
-/** Crosses the finish loop, then skates the laps. */
-export async function skateSession({ skater }: HeadlessApp, lapDurationsMs: number[]) {
-  await skater.crossLoop('finish');
-  await skater.skateLaps(lapDurationsMs);
+export async function readRidesWithSamples(app: HeadlessApp) {
+  const records = await readStoredRides(app);
+  return app.runtime.rides.read((sql) =>
+    Promise.all(
+      records.map(async (record) => ({
+        ...record,
+        samples: await selectHeartRateSamples(sql, record.ride.id),
+      })),
+    ),
+  );
+}
+
+export async function readLapCounts(app: HeadlessApp): Promise<number[]> {
+  return (await readStoredRides(app)).map(({ laps }) => laps.length);
 }

@@ -1,7 +1,13 @@
 import type { Page } from 'playwright-core';
 
 import type { RinkLayout } from '../../../src/models/RinkLayout';
-import { openTab, pressButton, skateSession, updateSettings } from '../../browser/pageActions';
+import {
+  openTab,
+  pressButton,
+  selectRadio,
+  skateSession,
+  updateSettings,
+} from '../../browser/pageActions';
 import { LINKED_SETTINGS } from '../../sampleData';
 import { createEvenLayout, createLayout, TWELVE_LOOP_LAYOUT } from '../../sampleLayouts';
 import type { RideParameters } from '../../seed/generateRide';
@@ -76,7 +82,7 @@ async function openRidePage(page: Page, name: string, parameters: RideParameters
   }, parameters);
   await openTab(page, 'Rides');
   await pressButton(page, new RegExp(`${parameters.lapCount} laps`));
-  await page.getByRole('radio', { name }).click();
+  await selectRadio(page, name);
 }
 
 function createLayoutScenario(name: string, layout: RinkLayout, finishLoopId = 'finish'): Scenario {
@@ -203,7 +209,7 @@ const tableScenarios: Scenario[] = [
     query: createLayoutQuery(TWELVE_LOOP_LAYOUT),
     async prepare(page) {
       await openRidePage(page, 'Sections', { lapCount: 200 });
-      await page.getByRole('radio', { name: 'Speed' }).click();
+      await selectRadio(page, 'Speed');
       await page.getByRole('button', { name: /^Lap 198,/ }).hover();
       await page.mouse.wheel(60, 0);
       await page.mouse.wheel(0, 400);

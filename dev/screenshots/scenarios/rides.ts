@@ -1,6 +1,12 @@
 import type { Page } from 'playwright-core';
 
-import { advanceClock, openTab, pressButton } from '../../browser/pageActions';
+import {
+  advanceClock,
+  failDatabase,
+  openTab,
+  pressButton,
+  selectRadio,
+} from '../../browser/pageActions';
 import type { Scenario } from '../Scenario';
 
 const SEASON = { seed: 'season' };
@@ -53,10 +59,6 @@ async function typeNote(page: Page, note: string): Promise<void> {
   await scrollToEnd(page, 'Note');
 }
 
-function failDatabase(page: Page): Promise<void> {
-  return page.evaluate(() => window.lapboard.fakes.databases.setFailure(() => true));
-}
-
 /** Each prepares one state on the seeded season. */
 const SEASON_STATES: Record<string, (page: Page) => Promise<void>> = {
   'rides-season': (page) => openTab(page, 'Rides'),
@@ -79,11 +81,11 @@ const SEASON_STATES: Record<string, (page: Page) => Promise<void>> = {
   },
   async 'ride-laps'(page) {
     await openRide(page, LATEST_RIDE);
-    await page.getByRole('radio', { name: 'Laps' }).click();
+    await selectRadio(page, 'Laps');
   },
   async 'ride-sections'(page) {
     await openRide(page, LATEST_RIDE);
-    await page.getByRole('radio', { name: 'Sections' }).click();
+    await selectRadio(page, 'Sections');
   },
   'ride-test': (page) => openRide(page, TEST_RIDE),
   'ride-incomplete': (page) => openRide(page, INCOMPLETE_RIDE),

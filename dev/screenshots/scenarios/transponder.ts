@@ -1,16 +1,12 @@
 import type { Page } from 'playwright-core';
 
-import { openTab, pressButton, skateSession } from '../../browser/pageActions';
+import { openTab, pressButton, skateSession, typeTransponderId } from '../../browser/pageActions';
 import type { Scenario } from '../Scenario';
 
 const KEYBOARD_HEIGHT = 290;
 
-async function typeId(page: Page, text: string): Promise<void> {
-  await page.getByRole('textbox', { name: 'Transponder ID' }).fill(text);
-}
-
 async function saveId(page: Page, text: string): Promise<void> {
-  await typeId(page, text);
+  await typeTransponderId(page, text);
   await pressButton(page, 'Save');
 }
 
@@ -35,11 +31,11 @@ function createCameraScenario(name: string, status: 'stalled' | 'noCamera' | 'ca
 
 const freshInstallScenarios: Scenario[] = [
   { name: 'link-empty' },
-  { name: 'link-valid', prepare: (page) => typeId(page, 'AB-12345') },
+  { name: 'link-valid', prepare: (page) => typeTransponderId(page, 'AB-12345') },
   {
     name: 'link-keyboard',
     keyboardHeight: KEYBOARD_HEIGHT,
-    prepare: (page) => typeId(page, 'AB-12'),
+    prepare: (page) => typeTransponderId(page, 'AB-12'),
   },
   { name: 'link-error-empty', prepare: (page) => saveId(page, '') },
   {
@@ -53,7 +49,7 @@ const freshInstallScenarios: Scenario[] = [
   {
     name: 'link-skip-dialog',
     async prepare(page) {
-      await typeId(page, 'AB-12345');
+      await typeTransponderId(page, 'AB-12345');
       await pressButton(page, 'Try test mode');
     },
   },
@@ -114,7 +110,7 @@ export const transponderScenarios: Scenario[] = [
     name: 'transponder-discard-dialog',
     async prepare(page) {
       await openEditor(page);
-      await typeId(page, 'KX-20417');
+      await typeTransponderId(page, 'KX-20417');
       await pressButton(page, 'Back');
     },
   },

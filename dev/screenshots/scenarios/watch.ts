@@ -1,7 +1,13 @@
 import type { Page } from 'playwright-core';
 
 import type { FakeWatchPresence } from '../../../test/fakes/FakeWatchTransport';
-import { advanceClock, openTab, pressButton, skateSession } from '../../browser/pageActions';
+import {
+  advanceClock,
+  failDatabase,
+  openTab,
+  pressButton,
+  skateSession,
+} from '../../browser/pageActions';
 import { SAMPLE_START_MS } from '../../sampleData';
 import {
   createWatchRide,
@@ -65,7 +71,7 @@ export const watchScenarios: Scenario[] = [
     name: 'watch-save-failed',
     async prepare(page) {
       await openSyncedWatch(page);
-      await page.evaluate(() => window.lapboard.fakes.databases.setFailure(() => true));
+      await failDatabase(page);
       await receivePayload(page, encodeRideMessage(createWatchRide(SAMPLE_START_MS, 2)));
     },
   },

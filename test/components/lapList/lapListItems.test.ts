@@ -1,8 +1,8 @@
 import { createLapListItems } from '../../../src/components/lapList/lapListItems';
-import { createRecord } from '../../core/analysis/createRecord';
+import { createRideRecord } from '../../support/rideRecords';
 
 function getBarFractions(lapTimesMs: number[]) {
-  return createLapListItems(createRecord(lapTimesMs).laps)
+  return createLapListItems(createRideRecord(lapTimesMs).laps)
     .flatMap((item) => (item.type === 'lap' ? [item.row.barFraction] : []))
     .reverse();
 }
@@ -27,7 +27,7 @@ it('keeps the bar of a tenth short when it is the largest delta', () => {
 
 it("keeps a lap's key when a late passing shifts its index", () => {
   const getNewestLapKey = (lapTimesMs: number[]) =>
-    createLapListItems(createRecord(lapTimesMs).laps).find((item) => item.type === 'lap')?.key;
+    createLapListItems(createRideRecord(lapTimesMs).laps).find((item) => item.type === 'lap')?.key;
 
   expect(getNewestLapKey([35_000, 35_000, 36_000])).toBe(getNewestLapKey([70_000, 36_000]));
 });

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { TWELVE_LOOP_LAYOUT } from '../../../dev/sampleLayouts';
 import { seedRide } from '../../../dev/seed/seedRides';
-import { createRecord, type LapTiming } from '../../core/analysis/createRecord';
-import { getLapLabels, openLap, openRidePage } from '../../features/laps/lapScreens';
+import { getLapLabels, openLap, openRidePage } from '../../support/lapScreens';
 import { actAndSettle, pressControl, renderApp } from '../../support/renderApp';
+import { createRideRecord, type LapTiming } from '../../support/rideRecords';
 
 const TWO_LAPS = [
   [8000, 9000, 8500, 9500],
@@ -13,7 +13,7 @@ const TWO_LAPS = [
 
 async function renderSectionsPage(timings: LapTiming[]) {
   const { runtime } = await renderApp();
-  const { ride, passings } = createRecord(timings);
+  const { ride, passings } = createRideRecord(timings);
   await actAndSettle(() =>
     runtime.rides.write((transaction) => transaction.saveRide(ride, passings)),
   );

@@ -1,8 +1,9 @@
+import { SAMPLE_START_MS } from '../../../dev/sampleData';
 import { groupIntervalSets, isRestLap } from '../../../src/core/analysis/intervalSets';
-import { createRecord } from './createRecord';
+import { createRideRecord } from '../../support/rideRecords';
 
 function getSetLapIndexes(lapTimesMs: number[], excludedLapEndsMs: number[] = []) {
-  const { laps } = createRecord(lapTimesMs, { excludedLapEndsMs });
+  const { laps } = createRideRecord(lapTimesMs, { excludedLapEndsMs });
   return groupIntervalSets(laps).map((set) => set.laps.map((lap) => lap.index));
 }
 
@@ -22,7 +23,9 @@ describe('groupIntervalSets', () => {
   });
 
   it('ends a set at an excluded lap', () => {
-    expect(getSetLapIndexes([35_000, 35_000, 35_000, 35_000], [105_000])).toEqual([[1, 2]]);
+    expect(getSetLapIndexes([35_000, 35_000, 35_000, 35_000], [SAMPLE_START_MS + 105_000])).toEqual(
+      [[1, 2]],
+    );
   });
 
   it('makes no set of a single fast lap', () => {
@@ -34,13 +37,13 @@ describe('groupIntervalSets', () => {
   });
 
   it('numbers the sets without counting single fast laps', () => {
-    const { laps } = createRecord([34_000, 80_000, 35_000, 35_000]);
+    const { laps } = createRideRecord([34_000, 80_000, 35_000, 35_000]);
 
     expect(groupIntervalSets(laps).map((set) => set.index)).toEqual([1]);
   });
 
   it('sums a set in milliseconds, before any truncation', () => {
-    const { laps } = createRecord([35_009, 36_009]);
+    const { laps } = createRideRecord([35_009, 36_009]);
 
     expect(groupIntervalSets(laps)).toMatchObject([{ totalMs: 71_018, averageMs: 35_509 }]);
   });
@@ -53,7 +56,7 @@ describe('isRestLap', () => {
     [51_010, true],
     [300_001, false],
   ])('against a best of 34.00, a lap of %i ms gives %s', (durationMs, expected) => {
-    const [bestLap, lap] = createRecord([34_000, durationMs]).laps;
+    const [bestLap, lap] = createRideRecord([34_000, durationMs]).laps;
 
     expect(isRestLap(lap!, bestLap!)).toBe(expected);
   });

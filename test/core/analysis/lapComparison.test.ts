@@ -5,15 +5,15 @@ import {
   findMissedLoops,
 } from '../../../src/core/analysis/lapComparison';
 import { findBestLap } from '../../../src/core/timing/laps';
-import { createRecord, type LapTiming } from './createRecord';
+import { createRideRecord, type LapTiming } from '../../support/rideRecords';
 
 function compareLaps(timing: LapTiming, referenceTiming: LapTiming) {
-  const { ride, laps } = createRecord([timing, referenceTiming]);
+  const { ride, laps } = createRideRecord([timing, referenceTiming]);
   return computeSectionResults(ride.layout.sections, laps[0]!, laps[1]!);
 }
 
 function computeLapDeltas(lapTimesMs: number[]) {
-  const { laps } = createRecord(lapTimesMs);
+  const { laps } = createRideRecord(lapTimesMs);
   return laps.map((lap) => computeLapDeltaMs(lap, findBestLap(laps)));
 }
 
@@ -76,13 +76,13 @@ describe('findLargestLoss', () => {
 
 describe('findMissedLoops', () => {
   it('finds none in a complete lap', () => {
-    const record = createRecord([[9000, 9000, 9000, 9000]]);
+    const record = createRideRecord([[9000, 9000, 9000, 9000]]);
 
     expect(findMissedLoops(record, record.laps[0]!)).toEqual([]);
   });
 
   it('lists the loops that only other laps read, in skating order from the finish loop', () => {
-    const record = createRecord([[9000, 9000, 9000, 9000], 36_000], {
+    const record = createRideRecord([[9000, 9000, 9000, 9000], 36_000], {
       finishLoopId: 'corner2Entry',
     });
 

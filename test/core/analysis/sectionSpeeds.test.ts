@@ -1,6 +1,6 @@
 import { computeAverageKmh, rankSectionSpeeds } from '../../../src/core/analysis/sectionSpeeds';
 import { computeKmh } from '../../../src/core/timing/sections';
-import { createRecord } from './createRecord';
+import { createRideRecord } from '../../support/rideRecords';
 
 function rankSections(sections: Record<string, [distanceM: number, durationMs: number]>) {
   const times = Object.entries(sections).map(([sectionId, [distanceM, durationMs]]) => ({
@@ -46,13 +46,13 @@ describe('computeAverageKmh', () => {
     ['corner', 36],
     ['straight', 40],
   ] as const)('divides the total %s distance by its total time', (kind, expectedKmh) => {
-    const { ride, laps } = createRecord([[8000, 9000, 12_000, 9000]]);
+    const { ride, laps } = createRideRecord([[8000, 9000, 12_000, 9000]]);
 
     expect(computeAverageKmh(laps, ride.layout, kind)).toBeCloseTo(expectedKmh);
   });
 
   it('ignores an invalid lap', () => {
-    const { ride, laps } = createRecord([
+    const { ride, laps } = createRideRecord([
       [9000, 9000, 9000, 9000],
       [400_000, 9000, 9000, 9000],
     ]);
@@ -61,7 +61,7 @@ describe('computeAverageKmh', () => {
   });
 
   it('is null when no section of the kind is timed', () => {
-    const { ride, laps } = createRecord([35_000]);
+    const { ride, laps } = createRideRecord([35_000]);
 
     expect(computeAverageKmh(laps, ride.layout, 'corner')).toBeNull();
   });

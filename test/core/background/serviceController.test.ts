@@ -1,12 +1,12 @@
 import { type HeadlessAppOptions, launchHeadlessApp } from '../../../dev/launchHeadlessApp';
 import { PAIRED_STRAP_OPTIONS } from '../../support/heartRate';
+import { skateSession } from '../../support/skateSession';
 
 const TEN_MINUTES_MS = 600_000;
 
-async function skateSession(lapDurationsMs: number[], options?: HeadlessAppOptions) {
+async function launchAndSkate(lapDurationsMs: number[], options?: HeadlessAppOptions) {
   const app = await launchHeadlessApp(options);
-  await app.skater.crossLoop('finish');
-  await app.skater.skateLaps(lapDurationsMs);
+  await skateSession(app, lapDurationsMs);
   return { ...app, service: app.services.foregroundService.state };
 }
 
@@ -18,13 +18,13 @@ describe('the service', () => {
   });
 
   it('starts once for a whole session', async () => {
-    const { service } = await skateSession([35_200, 34_100]);
+    const { service } = await launchAndSkate([35_200, 34_100]);
 
     expect(service.startCount).toBe(1);
   });
 
   it('stops with the session', async () => {
-    const { runtime, service } = await skateSession([35_200]);
+    const { runtime, service } = await launchAndSkate([35_200]);
 
     await runtime.recorder.stop();
 
@@ -32,7 +32,7 @@ describe('the service', () => {
   });
 
   it('runs until the stopped ride is stored', async () => {
-    const { runtime, service } = await skateSession([35_200]);
+    const { runtime, service } = await launchAndSkate([35_200]);
 
     const pendingStop = runtime.recorder.stop();
 
@@ -41,7 +41,7 @@ describe('the service', () => {
   });
 
   it('stops when the session expires in the background', async () => {
-    const { services, service } = await skateSession([35_200]);
+    const { services, service } = await launchAndSkate([35_200]);
 
     services.appState.setForeground(false);
     await services.clock.advance(6 * TEN_MINUTES_MS);
@@ -50,7 +50,7 @@ describe('the service', () => {
   });
 
   it('is requested for a session that resumes in the background after process death', async () => {
-    const app = await skateSession([35_200]);
+    const app = await launchAndSkate([35_200]);
     const start = jest.fn(async () => undefined);
 
     await launchHeadlessApp({
@@ -80,7 +80,7 @@ describe('the service', () => {
     [true, PAIRED_STRAP_OPTIONS],
     [false, {}],
   ])('declares usesStrap %s, as the settings do', async (usesStrap, options) => {
-    const { service } = await skateSession([], options);
+    const { service } = await launchAndSkate([], options);
 
     expect(service.usesStrap).toBe(usesStrap);
   });
@@ -88,19 +88,19 @@ describe('the service', () => {
 
 describe('the notification', () => {
   it('shows the last and the best lap', async () => {
-    const { service } = await skateSession([34_100, 35_200]);
+    const { service } = await launchAndSkate([34_100, 35_200]);
 
     expect(service.notification).toEqual({ title: 'Last lap 35.20 · Best 34.10', text: '2 laps' });
   });
 
   it('gives the reason of an invalid last lap', async () => {
-    const { service } = await skateSession([19_000]);
+    const { service } = await launchAndSkate([19_000]);
 
     expect(service.notification?.title).toBe('Last lap 19.00 (Too short)');
   });
 
   it('says when timing is offline', async () => {
-    const { services, service } = await skateSession([34_100]);
+    const { services, service } = await launchAndSkate([34_100]);
 
     services.timingFeed.setOffline(true);
 
@@ -116,7 +116,7 @@ describe('the notification', () => {
   });
 
   it("does not show the previous session's laps", async () => {
-    const { runtime, service } = await skateSession([34_100]);
+    const { runtime, service } = await launchAndSkate([34_100]);
 
     await runtime.recorder.stop();
     runtime.recorder.start();
@@ -129,7 +129,7 @@ describe('the notification', () => {
 
   it('is not posted again for a section time', async () => {
     const start = jest.fn(async () => undefined);
-    const { skater } = await skateSession([], {
+    const { skater } = await launchAndSkate([], {
       prepare: ({ foregroundService }) => ({ foregroundService: { ...foregroundService, start } }),
     });
     start.mockClear();
@@ -142,7 +142,7 @@ describe('the notification', () => {
 
 describe('the notification permission', () => {
   it('is requested once per launch', async () => {
-    const { runtime, services } = await skateSession([34_100], {
+    const { runtime, services } = await launchAndSkate([34_100], {
       prepare({ permissions }) {
         permissions.answers.set('notifications', 'denied');
       },
@@ -156,7 +156,7 @@ describe('the notification permission', () => {
   });
 
   it('does not delay the service while its prompt is open', async () => {
-    const { service } = await skateSession([34_100], {
+    const { service } = await launchAndSkate([34_100], {
       prepare({ permissions }) {
         permissions.answers.set('notifications', new Promise(() => undefined));
       },
@@ -168,7 +168,7 @@ describe('the notification permission', () => {
   it('has the notification posted again once it is granted', async () => {
     const grantsAtStart: boolean[] = [];
 
-    await skateSession([], {
+    await launchAndSkate([], {
       prepare: ({ foregroundService, permissions }) => ({
         foregroundService: {
           ...foregroundService,
@@ -185,7 +185,7 @@ describe('the notification permission', () => {
 
 describe('the question whether to end the session', () => {
   it('arrives as a notification after 10 minutes without a passing', async () => {
-    const { services, service } = await skateSession([34_100]);
+    const { services, service } = await launchAndSkate([34_100]);
 
     await services.clock.advance(TEN_MINUTES_MS - 1);
     expect(service.alert).toBeNull();
@@ -195,7 +195,7 @@ describe('the question whether to end the session', () => {
   });
 
   it('is withdrawn by the next passing', async () => {
-    const { skater, service } = await skateSession([34_100]);
+    const { skater, service } = await launchAndSkate([34_100]);
 
     await skater.crossLoop('corner1Exit', TEN_MINUTES_MS + 1000);
 
@@ -203,7 +203,7 @@ describe('the question whether to end the session', () => {
   });
 
   it('is withdrawn when it is answered in the app', async () => {
-    const { runtime, services, service } = await skateSession([34_100]);
+    const { runtime, services, service } = await launchAndSkate([34_100]);
 
     await services.clock.advance(TEN_MINUTES_MS);
     runtime.idleMonitor.dismissEndPrompt();

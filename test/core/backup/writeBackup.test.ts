@@ -13,6 +13,7 @@ import {
   saveBackup,
   seedShortRide,
 } from '../../support/backupSupport';
+import { skateSession } from '../../support/skateSession';
 
 async function listRestoredIds(bytes: Uint8Array) {
   const app = await launchHeadlessApp();
@@ -38,8 +39,7 @@ it('stores the time of a saved backup', async () => {
 
 it('leaves out the active ride', async () => {
   const app = await launchWithRides(1);
-  await app.skater.crossLoop('finish');
-  await app.skater.skateLaps([35_000]);
+  await skateSession(app, [35_000]);
 
   expect(await listRestoredIds(await saveBackup(app))).toEqual(['day-1']);
 });

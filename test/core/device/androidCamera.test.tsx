@@ -54,7 +54,10 @@ function createFakeSnapshot(snapshotWidth: number, snapshotHeight: number, pixel
   }
 
   mockCameraRef.takeSnapshot.mockResolvedValue(createImage(snapshotWidth, snapshotHeight));
-  return { cropRectangles, countLiveBitmaps: () => bitmaps.filter((b) => !b.isRecycled).length };
+  return {
+    cropRectangles,
+    countLiveBitmaps: () => bitmaps.filter(({ isRecycled }) => !isRecycled).length,
+  };
 }
 
 async function renderCamera() {

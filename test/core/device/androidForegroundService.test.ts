@@ -1,5 +1,7 @@
 import './registerNativeModules';
 
+import { setImmediate } from 'node:timers/promises';
+
 import { AppRegistry } from 'react-native';
 
 import { createAndroidForegroundService } from '../../../src/core/device/android/androidForegroundService';
@@ -9,8 +11,6 @@ import { createFakeNativeEvent } from './FakeNativeEvent';
 
 const CONTENT = { title: 'Lap 3', text: 'Last 34.10, best 33.90' };
 const NO_STRAP = { usesStrap: false };
-
-const flushPromises = () => new Promise<void>((resolve) => setImmediate(resolve));
 
 /** Behaves as SessionService: one headless task for each instance of the service. */
 function setUpService() {
@@ -47,7 +47,7 @@ function setUpService() {
       return wasPending;
     },
   });
-  const clock = createFakeClock(0, flushPromises);
+  const clock = createFakeClock(0, setImmediate);
   const service = createAndroidForegroundService(clock);
   return { service, android, clock, pressNotification, restartAfterProcessDeath: createService };
 }
@@ -75,7 +75,7 @@ describe('service', () => {
     await service.start(CONTENT, NO_STRAP);
 
     service.stop();
-    await flushPromises();
+    await setImmediate();
 
     expect(android).toMatchObject({ isRunning: false, activeTaskCount: 0 });
   });
@@ -147,7 +147,7 @@ describe('notification press', () => {
     listeners.forEach(service.subscribeToNotificationPress);
 
     pressNotification();
-    await flushPromises();
+    await setImmediate();
 
     expect(listeners.map((listener) => listener.mock.calls.length)).toEqual([1, 1]);
   });
@@ -158,7 +158,7 @@ describe('notification press', () => {
 
     pressNotification();
     service.subscribeToNotificationPress(listener);
-    await flushPromises();
+    await setImmediate();
 
     expect(listener).toHaveBeenCalledTimes(1);
   });
@@ -170,7 +170,7 @@ describe('notification press', () => {
 
     pressNotification();
     service.subscribeToNotificationPress(remountedListener);
-    await flushPromises();
+    await setImmediate();
 
     expect(unmountedListener).not.toHaveBeenCalled();
     expect(remountedListener).toHaveBeenCalledTimes(1);

@@ -1,5 +1,7 @@
 import './registerNativeModules';
 
+import { setImmediate } from 'node:timers/promises';
+
 import { DeviceEventEmitter } from 'react-native';
 
 import { createAndroidNetwork } from '../../../src/core/device/android/androidNetwork';
@@ -13,7 +15,7 @@ async function recordConnectivity() {
   const unsubscribe = createAndroidNetwork().subscribe((isConnected) =>
     reportedValues.push(isConnected),
   );
-  await new Promise((resolve) => setImmediate(resolve));
+  await setImmediate();
   return { reportedValues, unsubscribe };
 }
 

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { Linking, PermissionsAndroid, type PermissionStatus } from 'react-native';
 
 import { createAndroidPermissions } from '../../../src/core/device/android/androidPermissions';
@@ -17,7 +19,7 @@ function setUpPermissions(apiLevel: number, statuses: Record<string, PermissionS
       const isCancelled = isPromptOpen;
       requestedPermissions.push(...permissions);
       isPromptOpen = true;
-      await new Promise((resolve) => setImmediate(resolve));
+      await setImmediate();
       isPromptOpen = false;
       return Object.fromEntries(
         permissions.map((name) => [name, isCancelled ? 'never_ask_again' : getStatus(name)]),

@@ -3,6 +3,7 @@ import { max, pairs } from 'd3-array';
 import { type HeadlessApp, launchHeadlessApp } from '../../../dev/launchHeadlessApp';
 import { SAMPLE_START_MS } from '../../../dev/sampleData';
 import { PAIRED_STRAP_OPTIONS, readSessionSamples } from '../../support/heartRate';
+import { skateSession } from '../../support/skateSession';
 
 async function startStrapSession(options = {}) {
   const app = await launchHeadlessApp({ ...PAIRED_STRAP_OPTIONS, ...options });
@@ -34,8 +35,7 @@ describe('measurements', () => {
   it('stores every measurement of a steady pulse', async () => {
     const app = await startStrapSession();
 
-    await app.skater.crossLoop('finish');
-    await app.skater.skateLaps([34_000]);
+    await skateSession(app, [34_000]);
     await app.runtime.recorder.stop();
 
     const samples = await readSessionSamples(app);

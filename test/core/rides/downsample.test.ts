@@ -6,7 +6,7 @@ import type { Point } from '../../../src/models/Point';
 
 const createPoints = (values: number[]): Point[] => values.map((y, x) => ({ x, y }));
 
-const downsample = (points: Point[]) => downsamplePolylines([points], [0, points.length])[0]!;
+const downsamplePoints = (points: Point[]) => downsamplePolylines([points], [0, points.length])[0]!;
 
 const valuesArbitrary = fc.array(fc.integer({ min: 30, max: 240 }), {
   minLength: 1,
@@ -17,7 +17,7 @@ const valuesArbitrary = fc.array(fc.integer({ min: 30, max: 240 }), {
 it('keeps the lowest and the highest value', () => {
   fc.assert(
     fc.property(valuesArbitrary, (values) => {
-      expect(extent(downsample(createPoints(values)), ({ y }) => y)).toEqual(extent(values));
+      expect(extent(downsamplePoints(createPoints(values)), ({ y }) => y)).toEqual(extent(values));
     }),
   );
 });
@@ -25,7 +25,9 @@ it('keeps the lowest and the highest value', () => {
 it('keeps at most two points a bucket, and both ends', () => {
   fc.assert(
     fc.property(valuesArbitrary, (values) => {
-      expect(downsample(createPoints(values)).length).toBeLessThanOrEqual(2 * BUCKET_COUNT + 2);
+      expect(downsamplePoints(createPoints(values)).length).toBeLessThanOrEqual(
+        2 * BUCKET_COUNT + 2,
+      );
     }),
   );
 });
@@ -34,7 +36,7 @@ it('keeps every one-sample peak of a long ride', () => {
   const peakIndexes = [7, 18_001, 40_404, 71_998];
   const points = createPoints(range(72_000).map((x) => (peakIndexes.includes(x) ? 190 : 140)));
 
-  const peaks = downsample(points).filter(({ y }) => y === 190);
+  const peaks = downsamplePoints(points).filter(({ y }) => y === 190);
 
   expect(peaks.map(({ x }) => x)).toEqual(peakIndexes);
 });
@@ -42,7 +44,7 @@ it('keeps every one-sample peak of a long ride', () => {
 it('leaves a short polyline as it is', () => {
   const points = createPoints([3, 1, 4, 1, 5]);
 
-  expect(downsample(points)).toEqual(points);
+  expect(downsamplePoints(points)).toEqual(points);
 });
 
 it('keeps both ends of a gap', () => {

@@ -2,9 +2,8 @@ import { launchHeadlessApp } from '../../../dev/launchHeadlessApp';
 import type { RideParameters } from '../../../dev/seed/generateRide';
 import { seedRide } from '../../../dev/seed/seedRides';
 import { selectLatestSeason } from '../../../src/core/rides/season';
-import { skateSession } from '../../support/storedRides';
-
-const toEpochMs = (localTime: string) => new Date(localTime).getTime();
+import { parseLocalTimeMs } from '../../support/rideRecords';
+import { skateSession } from '../../support/skateSession';
 
 async function selectSeasonOf(rides: RideParameters[]) {
   const { runtime } = await launchHeadlessApp();
@@ -16,8 +15,8 @@ async function selectSeasonOf(rides: RideParameters[]) {
 
 it('starts on 1 July, local time', async () => {
   const season = await selectSeasonOf([
-    { startMs: toEpochMs('2026-06-30T23:50') },
-    { startMs: toEpochMs('2026-07-01T00:00') },
+    { startMs: parseLocalTimeMs('2026-06-30T23:50') },
+    { startMs: parseLocalTimeMs('2026-07-01T00:00') },
   ]);
 
   expect(season).toMatchObject({ startYear: 2026, rideCount: 1 });
@@ -25,8 +24,8 @@ it('starts on 1 July, local time', async () => {
 
 it('stays the previous season until the new one has a ride', async () => {
   const season = await selectSeasonOf([
-    { startMs: toEpochMs('2025-12-31T19:00') },
-    { startMs: toEpochMs('2026-06-30T23:50') },
+    { startMs: parseLocalTimeMs('2025-12-31T19:00') },
+    { startMs: parseLocalTimeMs('2026-06-30T23:50') },
   ]);
 
   expect(season).toMatchObject({ startYear: 2025, rideCount: 2, lapCount: 6, distanceM: 2400 });
@@ -34,7 +33,7 @@ it('stays the previous season until the new one has a ride', async () => {
 
 it('leaves test rides out', async () => {
   const season = await selectSeasonOf([
-    { startMs: toEpochMs('2026-12-01T19:00'), rideFields: { id: 'real' } },
+    { startMs: parseLocalTimeMs('2026-12-01T19:00'), rideFields: { id: 'real' } },
     { fastLapMs: 30_000, rideFields: { isTest: true } },
   ]);
 
@@ -43,8 +42,8 @@ it('leaves test rides out', async () => {
 
 it('gives the season best to the earlier of two equal rides', async () => {
   const season = await selectSeasonOf([
-    { startMs: toEpochMs('2026-12-08T19:00'), rideFields: { id: 'later' } },
-    { startMs: toEpochMs('2026-12-01T19:00'), rideFields: { id: 'earlier' } },
+    { startMs: parseLocalTimeMs('2026-12-08T19:00'), rideFields: { id: 'later' } },
+    { startMs: parseLocalTimeMs('2026-12-01T19:00'), rideFields: { id: 'earlier' } },
   ]);
 
   expect(season?.seasonBest?.rideId).toBe('earlier');

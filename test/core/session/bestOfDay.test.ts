@@ -2,7 +2,7 @@ import { launchHeadlessApp } from '../../../dev/launchHeadlessApp';
 import { createSamplePassing } from '../../../dev/scriptedSkater';
 import { referenceLapAtom } from '../../../src/atoms/sessionAtoms';
 import { deleteRide } from '../../../src/core/storage/rideEdits';
-import { skateSession } from '../../support/storedRides';
+import { skateSession } from '../../support/skateSession';
 
 function getBestMs({ runtime }) {
   return runtime.store.get(referenceLapAtom)?.durationMs;

@@ -1,7 +1,8 @@
 import { launchHeadlessApp } from '../../../dev/launchHeadlessApp';
 import { SAMPLE_START_MS } from '../../../dev/sampleData';
 import { createSamplePassing } from '../../../dev/scriptedSkater';
-import { readStoredLapDurations, readStoredRides, skateSession } from '../../support/storedRides';
+import { skateSession } from '../../support/skateSession';
+import { readStoredLapDurations, readStoredRides } from '../../support/storedRides';
 
 const HOUR_MS = 3_600_000;
 const YEAR_MS = 8760 * HOUR_MS;

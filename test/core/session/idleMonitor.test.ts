@@ -1,6 +1,7 @@
 import { launchHeadlessApp } from '../../../dev/launchHeadlessApp';
 import { SAMPLE_START_MS } from '../../../dev/sampleData';
-import { readStoredRides, skateSession } from '../../support/storedRides';
+import { skateSession } from '../../support/skateSession';
+import { readStoredRides } from '../../support/storedRides';
 
 const MINUTE_MS = 60_000;
 

@@ -1,5 +1,6 @@
 import { launchHeadlessApp } from '../../../dev/launchHeadlessApp';
-import { readStoredLapDurations, readStoredRides, skateSession } from '../../support/storedRides';
+import { skateSession } from '../../support/skateSession';
+import { readStoredLapDurations, readStoredRides } from '../../support/storedRides';
 
 const MINUTE_MS = 60_000;
 

@@ -3,7 +3,8 @@ import { LINKED_SETTINGS, SAMPLE_START_MS } from '../../../dev/sampleData';
 import { createSamplePassing } from '../../../dev/scriptedSkater';
 import { selectHeartRateSamples } from '../../../src/core/storage/heartRateTable';
 import { deleteRide } from '../../../src/core/storage/rideEdits';
-import { readStoredLapDurations, readStoredRides, skateSession } from '../../support/storedRides';
+import { skateSession } from '../../support/skateSession';
+import { readStoredLapDurations, readStoredRides } from '../../support/storedRides';
 
 const HOUR_MS = 3_600_000;
 

@@ -1,6 +1,7 @@
 import { launchHeadlessApp } from '../../../dev/launchHeadlessApp';
 import { SAMPLE_START_MS } from '../../../dev/sampleData';
-import { readStoredLapDurations, readStoredRides, skateSession } from '../../support/storedRides';
+import { skateSession } from '../../support/skateSession';
+import { readStoredLapDurations, readStoredRides } from '../../support/storedRides';
 import { createFinishPassings } from '../../support/timingBuilders';
 
 const HOUR_MS = 3_600_000;

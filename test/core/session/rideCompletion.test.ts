@@ -1,5 +1,6 @@
 import { launchHeadlessApp } from '../../../dev/launchHeadlessApp';
-import { readStoredRides, skateSession } from '../../support/storedRides';
+import { skateSession } from '../../support/skateSession';
+import { readStoredRides } from '../../support/storedRides';
 
 async function stopDuringOutage() {
   const app = await launchHeadlessApp();

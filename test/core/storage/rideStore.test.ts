@@ -7,7 +7,8 @@ import { selectClosedRanges } from '../../../src/core/storage/rideRanges';
 import { createPersistentState } from '../../fakes/createFakeServices';
 import { RIDE_DATABASE_PATH } from '../../fakes/FakeDatabases';
 import expectedContent from '../../fixtures/rides-v1.expected.json';
-import { readStoredLapDurations, readStoredRides, skateSession } from '../../support/storedRides';
+import { skateSession } from '../../support/skateSession';
+import { readStoredLapDurations, readStoredRides } from '../../support/storedRides';
 
 function launchWithDatabaseFile(bytes) {
   const persistentState = createPersistentState();

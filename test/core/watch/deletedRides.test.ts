@@ -6,12 +6,11 @@ import {
   SAMPLE_LAP_MS,
 } from '../../../dev/sampleWatchMessages';
 import { deleteRide } from '../../../src/core/storage/rideEdits';
+import { readLapCounts, readRidesWithSamples } from '../../support/storedRides';
 import {
   EARLIER_MS,
   MINUTE_MS,
   pairWatch,
-  readLapCounts,
-  readRides,
   receiveRide,
   savePhoneRide,
   takeSentMessages,
@@ -37,7 +36,7 @@ it.each([
 
   await receiveRide(app, watchRide, 2);
 
-  expect(await readRides(app)).toEqual([]);
+  expect(await readRidesWithSamples(app)).toEqual([]);
 });
 
 it('does not restore a merged ride that is resent after its deletion', async () => {
@@ -47,7 +46,7 @@ it('does not restore a merged ride that is resent after its deletion', async () 
 
   await receiveRide(app, createWatchRide(EARLIER_MS, 20));
 
-  expect(await readRides(app)).toEqual([]);
+  expect(await readRidesWithSamples(app)).toEqual([]);
 });
 
 it('does not restore a ride that was deleted before the watch first sent it', async () => {
@@ -55,7 +54,7 @@ it('does not restore a ride that was deleted before the watch first sent it', as
 
   await receiveRide(app, createWatchRide(EARLIER_MS - 2 * SAMPLE_LAP_MS, 14));
 
-  expect(await readRides(app)).toEqual([]);
+  expect(await readRidesWithSamples(app)).toEqual([]);
 });
 
 it('acknowledges a ride that it does not restore', async () => {
@@ -73,7 +72,7 @@ it('imports a whole ride when exactly half of its passings were deleted', async 
 
   await receiveRide(app, createWatchRide(EARLIER_MS, 5, { passings }));
 
-  expect(await readRides(app)).toMatchObject([{ passings }]);
+  expect(await readRidesWithSamples(app)).toMatchObject([{ passings }]);
 });
 
 it('ignores a deleted ride of another transponder', async () => {
@@ -91,7 +90,7 @@ it('does not move the laps of a deleted ride into the ride before it', async () 
 
   await receiveRide(app, createWatchRide(EARLIER_MS, 18));
 
-  const [{ ride, laps }] = await readRides(app);
+  const [{ ride, laps }] = await readRidesWithSamples(app);
   expect(laps).toHaveLength(14);
   expect(ride.endedAt).toBeLessThan(deletedStartMs);
 });
@@ -104,7 +103,7 @@ it('adds heart rate to a remaining ride when most of the watch ride was deleted'
 
   await receiveRide(app, createWatchRide(EARLIER_MS, 21, { heartRateSamples }));
 
-  expect(await readRides(app)).toMatchObject([
+  expect(await readRidesWithSamples(app)).toMatchObject([
     { ride: { startedAt }, laps: { length: 3 }, samples: { length: 121 } },
   ]);
 });

@@ -1,9 +1,10 @@
 import { launchHeadlessApp } from '../../../dev/launchHeadlessApp';
 import { SAMPLE_START_MS } from '../../../dev/sampleData';
 import { createWatchRide, createWatchSamples } from '../../../dev/sampleWatchMessages';
+import { skateSession } from '../../support/skateSession';
+import { readRidesWithSamples } from '../../support/storedRides';
 import {
   EARLIER_MS,
-  readRides,
   receiveRide,
   savePhoneRide,
   saveSamples,
@@ -20,7 +21,7 @@ function createSamples(source, startMs, endMs) {
 }
 
 async function readSamples() {
-  return (await readRides(app)).flatMap(({ samples }) => samples);
+  return (await readRidesWithSamples(app)).flatMap(({ samples }) => samples);
 }
 
 it.each([
@@ -50,8 +51,7 @@ it('stores a sample once when it arrived live and again with the ride', async ()
   const heartRateSamples = createWatchSamples(SAMPLE_START_MS, SAMPLE_START_MS + 40_000);
   const update = { isRecording: true, samples: heartRateSamples.slice(-5), latestSampleAgeMs: 0 };
   app.runtime.settings.update({ hrSource: 'watch' });
-  await app.skater.crossLoop('finish');
-  await app.skater.skateLaps([40_000]);
+  await skateSession(app, [40_000]);
   app.services.watch.receiveLivePayload(
     JSON.stringify({ version: 1, type: 'heartRate', ...update }),
   );

@@ -5,10 +5,10 @@ import {
   encodeSettingsMessage,
 } from '../../../dev/sampleWatchMessages';
 import { MAX_RIDE_BYTES } from '../../../src/core/watch/protocol';
+import { readLapCounts } from '../../support/storedRides';
 import {
   EARLIER_MS,
   pairWatch,
-  readLapCounts,
   receivePayload,
   receiveRide,
   takeSentMessages,

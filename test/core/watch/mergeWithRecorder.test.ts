@@ -5,12 +5,12 @@ import {
   encodeRideMessage,
   SAMPLE_LAP_MS,
 } from '../../../dev/sampleWatchMessages';
+import { skateSession } from '../../support/skateSession';
+import { readLapCounts, readStoredRides } from '../../support/storedRides';
 import {
   EARLIER_MS,
   MINUTE_MS,
   pairWatch,
-  readLapCounts,
-  readRides,
   receiveRide,
   savePhoneRide,
   takeSentMessages,
@@ -25,8 +25,7 @@ beforeEach(async () => {
 });
 
 async function skateFromFinish(lapCount) {
-  await app.skater.crossLoop('finish');
-  await app.skater.skateLaps(Array(lapCount).fill(SAMPLE_LAP_MS));
+  await skateSession(app, Array(lapCount).fill(SAMPLE_LAP_MS));
 }
 
 function toFeedPassings({ passings }) {
@@ -71,7 +70,7 @@ it('does not record passings again that a watch ride brought just before', async
   app.services.timingFeed.send(toFeedPassings(watchRide));
   await app.services.clock.advance(0);
 
-  expect(await readRides(app)).toMatchObject([{ passings: watchRide.passings }]);
+  expect(await readStoredRides(app)).toMatchObject([{ passings: watchRide.passings }]);
 });
 
 it('does not double a passing when a resent ride matches a phone ride that began later', async () => {
@@ -94,7 +93,7 @@ describe('a phone ride that was stopped offline without laps', () => {
   });
 
   it("gains the watch's laps and still needs its backfill", async () => {
-    expect(await readRides(app)).toMatchObject([
+    expect(await readStoredRides(app)).toMatchObject([
       { ride: { needsBackfill: true }, laps: { length: 2 } },
     ]);
   });
@@ -104,7 +103,7 @@ describe('a phone ride that was stopped offline without laps', () => {
     app.services.network.setConnected(true);
     await app.services.clock.advance(0);
 
-    expect(await readRides(app)).toMatchObject([
+    expect(await readStoredRides(app)).toMatchObject([
       { ride: { needsBackfill: false, recordedBy: 'both' }, laps: { length: 3 } },
     ]);
   });
@@ -163,7 +162,7 @@ it('waits for the recovery of a ride, which then reaches the watch ride', async 
   });
   await app.services.clock.advance(1000);
 
-  expect(await readRides(app)).toMatchObject([
+  expect(await readStoredRides(app)).toMatchObject([
     { ride: { recordedBy: 'both' }, laps: { length: 150 } },
   ]);
 });

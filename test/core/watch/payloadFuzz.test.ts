@@ -3,12 +3,8 @@ import fc from 'fast-check';
 import { launchHeadlessApp } from '../../../dev/launchHeadlessApp';
 import { rideSchema } from '../../../src/models/Ride';
 import { settingsSchema } from '../../../src/models/Settings';
-import {
-  pairWatch,
-  readRides,
-  receivePayload,
-  takeSentMessages,
-} from '../../support/watchSyncSupport';
+import { readStoredRides } from '../../support/storedRides';
+import { pairWatch, receivePayload, takeSentMessages } from '../../support/watchSyncSupport';
 import vectors from '../../vectors/watch-messages.json';
 
 function listPaths(value) {
@@ -47,7 +43,7 @@ it('either acknowledges or refuses a mutated ride, and stores only valid rides',
       await receivePayload(app, payload);
 
       const isRefused = app.runtime.watchSync.record.get().rejectionReason !== null;
-      const rides = await readRides(app);
+      const rides = await readStoredRides(app);
       expect(app.persistentState.watchInbox.size).toBe(0);
       expect(takeSentMessages(app, 'rideAck')).toHaveLength(isRefused ? 0 : 1);
       expect(rides.length).toBeLessThanOrEqual(isRefused ? 0 : 1);

@@ -5,14 +5,8 @@ import {
   createWatchRide,
   SAMPLE_LAP_MS,
 } from '../../../dev/sampleWatchMessages';
-import {
-  EARLIER_MS,
-  MINUTE_MS,
-  readLapCounts,
-  readRides,
-  receiveRide,
-  savePhoneRide,
-} from '../../support/watchSyncSupport';
+import { readLapCounts, readRidesWithSamples } from '../../support/storedRides';
+import { EARLIER_MS, MINUTE_MS, receiveRide, savePhoneRide } from '../../support/watchSyncSupport';
 
 let app;
 
@@ -26,7 +20,7 @@ describe('a ride from the watch alone', () => {
 
     await receiveRide(app, createWatchRide(EARLIER_MS, 2, { lane: 'warmup', laneChanges }));
 
-    const [{ ride, laps }] = await readRides(app);
+    const [{ ride, laps }] = await readRidesWithSamples(app);
     expect(ride).toMatchObject({ state: 'finished', recordedBy: 'watch', needsBackfill: false });
     expect(laps.map((lap) => lap.lane)).toEqual(['warmup', 'outer']);
   });
@@ -42,7 +36,7 @@ describe('a ride from the watch alone', () => {
   it('is not stored when it has no laps', async () => {
     await receiveRide(app, createWatchRide(EARLIER_MS, 0));
 
-    expect(await readRides(app)).toEqual([]);
+    expect(await readRidesWithSamples(app)).toEqual([]);
   });
 
   it('gets a time range that holds all of its passings', async () => {
@@ -50,7 +44,7 @@ describe('a ride from the watch alone', () => {
 
     await receiveRide(app, createWatchRide(EARLIER_MS, 1, { passings }));
 
-    const [{ ride }] = await readRides(app);
+    const [{ ride }] = await readRidesWithSamples(app);
     expect(ride.startedAt).toBe(passings[0].timestampMs);
     expect(ride.endedAt).toBe(passings.at(-1).timestampMs);
   });
@@ -61,7 +55,7 @@ describe('a ride from the watch alone', () => {
 
     await receiveRide(app, createWatchRide(EARLIER_MS, 5), 2);
 
-    expect(await readRides(app)).toMatchObject([
+    expect(await readRidesWithSamples(app)).toMatchObject([
       { ride: { recordedBy: 'watch' }, laps: { length: 5 } },
     ]);
   });
@@ -86,7 +80,7 @@ describe('matching', () => {
 
     await receiveRide(app, createWatchRide(EARLIER_MS + offsetMs, 1));
 
-    const rides = await readRides(app);
+    const rides = await readRidesWithSamples(app);
     expect(rides).toHaveLength(expectedRideCount);
     expect(rides.flatMap(({ passings }) => passings)).toHaveLength(10);
   });
@@ -96,7 +90,7 @@ describe('matching', () => {
 
     await receiveRide(app, createWatchRide(EARLIER_MS + 10 * MINUTE_MS, 15));
 
-    expect(await readRides(app)).toMatchObject([
+    expect(await readRidesWithSamples(app)).toMatchObject([
       { ride: { id, startedAt: EARLIER_MS, recordedBy: 'both' }, laps: { length: 30 } },
     ]);
   });
@@ -115,7 +109,7 @@ describe('matching', () => {
 
     await receiveRide(app, createWatchRide(EARLIER_MS + 1000, 2, testFields));
 
-    expect(await readRides(app)).toMatchObject([
+    expect(await readRidesWithSamples(app)).toMatchObject([
       { ride: { isTest: true, recordedBy: 'phone' }, laps: { length: 3 } },
       { ride: { isTest: true, recordedBy: 'watch' }, laps: { length: 2 } },
     ]);
@@ -146,7 +140,7 @@ describe('a ride on both devices', () => {
 
     await receiveRide(app, createWatchRide(EARLIER_MS, 30, range));
 
-    expect(await readRides(app)).toMatchObject([{ ride: range, laps: { length: 30 } }]);
+    expect(await readRidesWithSamples(app)).toMatchObject([{ ride: range, laps: { length: 30 } }]);
   });
 
   it("keeps the phone's note, ice quality, lanes, finish loop and exclusions", async () => {
@@ -162,7 +156,7 @@ describe('a ride on both devices', () => {
 
     await receiveRide(app, createWatchRide(EARLIER_MS, 5));
 
-    const [{ ride, laps }] = await readRides(app);
+    const [{ ride, laps }] = await readRidesWithSamples(app);
     expect(ride).toMatchObject(phoneFields);
     expect(laps.map((lap) => lap.invalidReason)).toEqual(['excluded', null, null, null]);
   });
@@ -179,7 +173,7 @@ describe('a ride on both devices', () => {
       createWatchRide(EARLIER_MS, 2, { layout: createEvenLayout(2), passings }),
     );
 
-    const [record] = await readRides(app);
+    const [record] = await readRidesWithSamples(app);
     expect(record.ride.layout).toEqual(app.runtime.rink.layout);
     expect(record.passings).toEqual([...createLapPassings(EARLIER_MS, 1), passings[0]]);
   });
@@ -214,24 +208,24 @@ describe('one watch ride across two phone rides', () => {
   });
 
   it('puts each passing in exactly one ride', async () => {
-    const rides = await readRides(app);
+    const rides = await readRidesWithSamples(app);
 
     expect(rides.flatMap(({ passings }) => passings)).toEqual(watchRide.passings);
   });
 
   it('gives the passings between them to the earlier ride', async () => {
-    const [first, second] = await readRides(app);
+    const [first, second] = await readRidesWithSamples(app);
 
     expect(first.ride.endedAt).toBe(secondStartMs - SAMPLE_LAP_MS / 4);
     expect(second.passings[0].timestampMs).toBe(secondStartMs);
   });
 
   it('changes nothing when it is resent', async () => {
-    const expected = await readRides(app);
+    const expected = await readRidesWithSamples(app);
 
     await receiveRide(app, watchRide);
 
-    expect(await readRides(app)).toEqual(expected);
+    expect(await readRidesWithSamples(app)).toEqual(expected);
   });
 });
 
@@ -241,6 +235,6 @@ it('leaves a matching phone ride unchanged when the watch recorded nothing in it
 
   await receiveRide(app, createWatchRide(EARLIER_MS, 1));
 
-  const rides = await readRides(app);
+  const rides = await readRidesWithSamples(app);
   expect(rides.map(({ ride }) => ride.recordedBy)).toEqual(['both', 'phone']);
 });

@@ -1,6 +1,7 @@
 import { launchHeadlessApp } from '../../../dev/launchHeadlessApp';
 import { SAMPLE_START_MS, SAMPLE_TRANSPONDER_ID } from '../../../dev/sampleData';
 import { encodeSettingsMessage } from '../../../dev/sampleWatchMessages';
+import { skateSession } from '../../support/skateSession';
 import {
   MINUTE_MS,
   pairWatch,
@@ -113,8 +114,7 @@ it('keeps an edit that it cannot save in the inbox, and applies it later', async
 
 describe('an edit from the watch during a session', () => {
   beforeEach(async () => {
-    await app.skater.crossLoop('finish');
-    await app.skater.skateLaps([35_000]);
+    await skateSession(app, [35_000]);
     await receiveSettings({ lane: { value: 'outer', editedAt: LATER_MS } });
   });
 

@@ -5,8 +5,8 @@ import { LINKED_SETTINGS } from '../../../dev/sampleData';
 import { createEvenLayout, TWELVE_LOOP_LAYOUT } from '../../../dev/sampleLayouts';
 import { deleteRide } from '../../../src/core/storage/rideEdits';
 import { lightColors } from '../../../src/theme/colors';
+import { getSectionSentences, openLap, renderLapsTab } from '../../support/lapScreens';
 import { actAndSettle, openTab, pressButton, renderApp } from '../../support/renderApp';
-import { getSectionSentences, openLap, renderLapsTab } from './lapScreens';
 
 /** Opens lap 1 of two; lap 2 is the best. */
 async function renderSlowerLap() {

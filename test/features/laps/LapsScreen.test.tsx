@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createSamplePassing } from '../../../dev/scriptedSkater';
+import { getLapLabels, renderLapsTab } from '../../support/lapScreens';
 import { actAndSettle, openTab, pressButton, renderApp } from '../../support/renderApp';
-import { getLapLabels, renderLapsTab } from './lapScreens';
 
 /** A row that renders again gets a new props object. */
 function getRowProps(index: number) {

@@ -2,14 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { LINKED_SETTINGS } from '../../../dev/sampleData';
 import { createLayout } from '../../../dev/sampleLayouts';
-import { actAndSettle, pressButton, renderApp } from '../../support/renderApp';
 import {
   getLapLabels,
   getSectionSentences,
   openLap,
   openRidePage,
   renderLapsTab,
-} from './lapScreens';
+} from '../../support/lapScreens';
+import { actAndSettle, pressButton, renderApp } from '../../support/renderApp';
 
 describe('a lane change in mid-ride', () => {
   /** Two laps of 40 s. The lane changes from warm-up to inner during the second. */

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { referenceLapAtom } from '../../../src/atoms/sessionAtoms';
+import { getLapLabels, openLap, openRidePage, renderLapsTab } from '../../support/lapScreens';
 import { actAndSettle, openTab, pressButton, relaunchApp } from '../../support/renderApp';
-import { getLapLabels, openLap, openRidePage, renderLapsTab } from './lapScreens';
 
 const LAP_TIMES_MS = [35_200, 34_100, 36_000];
 

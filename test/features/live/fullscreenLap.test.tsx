@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { actAndSettle, pressButton, renderApp } from '../../support/renderApp';
-import { skateSession } from '../../support/storedRides';
+import { skateSession } from '../../support/skateSession';
 
 async function openFullscreenLap(lapsMs) {
   const app = await renderApp();

@@ -2,35 +2,30 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createSamplePassing } from '../../../dev/scriptedSkater';
 import { actAndSettle, renderApp } from '../../support/renderApp';
-import { skateSession } from '../../support/storedRides';
-
-async function renderAfterLaps(lapsMs) {
-  const app = await renderApp();
-  await actAndSettle(() => skateSession(app, lapsMs));
-  return app;
-}
+import { renderSession } from '../../support/sessionScreens';
+import { skateSession } from '../../support/skateSession';
 
 it('shows the last lap with its speed beside the best of the day', async () => {
-  await renderAfterLaps([34_100, 35_200]);
+  await renderSession([34_100, 35_200]);
 
   expect(screen.getByTestId('last-lap')).toHaveTextContent(/35\.2040\.9 km\/h/);
   expect(screen.getByTestId('best-lap')).toHaveTextContent(/34\.10Lap 1/);
 });
 
 it('gives the reason for an invalid last lap', async () => {
-  await renderAfterLaps([400_000]);
+  await renderSession([400_000]);
 
   expect(screen.getByTestId('last-lap')).toHaveTextContent(/6:40\.00Break/);
 });
 
 it('shows "Best lap!" with the gain', async () => {
-  await renderAfterLaps([34_940, 34_100]);
+  await renderSession([34_940, 34_100]);
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Best lap!−0\.84 s/);
 });
 
 it('hides "Best lap!" after six seconds', async () => {
-  const { services } = await renderAfterLaps([34_940, 34_100]);
+  const { services } = await renderSession([34_940, 34_100]);
 
   await actAndSettle(() => services.clock.advance(6000));
 
@@ -38,7 +33,7 @@ it('hides "Best lap!" after six seconds', async () => {
 });
 
 it('names the section in progress with the difference from the best lap', async () => {
-  const { skater } = await renderAfterLaps([36_000]);
+  const { skater } = await renderSession([36_000]);
 
   await actAndSettle(() => skater.skateSections([8800, 8900]));
 
@@ -46,7 +41,7 @@ it('names the section in progress with the difference from the best lap', async 
 });
 
 it('lights only the section in progress', async () => {
-  const { skater } = await renderAfterLaps([]);
+  const { skater } = await renderSession([]);
   const getStroke = (sectionId) =>
     screen.getByTestId(`track-section-${sectionId}`, { includeHiddenElements: true }).props.stroke;
   const litStroke = getStroke('corner1');
@@ -67,7 +62,7 @@ it('shows a speed before the first finish passing', async () => {
 });
 
 it('shows a dash for a speed that is 60 s old', async () => {
-  const { services } = await renderAfterLaps([36_000]);
+  const { services } = await renderSession([36_000]);
 
   await actAndSettle(() => services.clock.advance(60_000));
 
@@ -84,7 +79,7 @@ it('shows a dash for a speed that appeared and expired between two ticks', async
 });
 
 it('shows a dash for the speed while offline', async () => {
-  const { services } = await renderAfterLaps([36_000]);
+  const { services } = await renderSession([36_000]);
 
   await actAndSettle(() => services.timingFeed.setOffline(true));
 
@@ -92,7 +87,7 @@ it('shows a dash for the speed while offline', async () => {
 });
 
 it('keeps the timer steady when the device clock is changed', async () => {
-  const { services } = await renderAfterLaps([]);
+  const { services } = await renderSession([]);
 
   services.clock.shiftWallTime(60_000);
   await actAndSettle(() => services.clock.advance(3400));

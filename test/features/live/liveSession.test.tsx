@@ -2,17 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { LINKED_SETTINGS } from '../../../dev/sampleData';
 import { actAndSettle, pressButton, pressControl, renderApp } from '../../support/renderApp';
-import { readStoredRides, skateSession } from '../../support/storedRides';
-
-async function renderRunningSession() {
-  const app = await renderApp();
-  await actAndSettle(() => skateSession(app, [35_200]));
-  return app;
-}
+import { renderSession, stopAndSaveSession } from '../../support/sessionScreens';
+import { readStoredRides } from '../../support/storedRides';
 
 describe('Stop', () => {
-  it('keeps recording when it is only brushed', async () => {
-    const { skater } = await renderRunningSession();
+  it('keeps recording while its dialog is open', async () => {
+    const { skater } = await renderSession([35_200]);
 
     await pressButton('Stop session');
     await actAndSettle(() => skater.skateLaps([34_100]));
@@ -23,10 +18,9 @@ describe('Stop', () => {
   });
 
   it('opens the saved ride', async () => {
-    await renderRunningSession();
+    await renderSession([35_200]);
 
-    await pressButton('Stop session');
-    await pressButton('Stop and save');
+    await stopAndSaveSession();
 
     expect(screen.getByRole('heading', { name: 'Sat 9 Jan' })).toBeOnTheScreen();
   });
@@ -52,7 +46,7 @@ describe('Stop', () => {
   });
 
   it('does not carry an unanswered question into the next session', async () => {
-    const { services } = await renderRunningSession();
+    const { services } = await renderSession([35_200]);
     await pressButton('Stop session');
     await actAndSettle(() => services.clock.advance(3_600_000));
 
@@ -73,7 +67,7 @@ it('offers to check the ID after two minutes without a passing', async () => {
 });
 
 it('lets the skater dismiss the question after 10 minutes', async () => {
-  const { services } = await renderRunningSession();
+  const { services } = await renderSession([35_200]);
   await actAndSettle(() => services.clock.advance(600_000));
 
   await pressButton('Keep going');
@@ -82,7 +76,7 @@ it('lets the skater dismiss the question after 10 minutes', async () => {
 });
 
 it('changes the lane from its chip', async () => {
-  const { skater } = await renderRunningSession();
+  const { skater } = await renderSession([35_200]);
 
   await pressButton(/Change lane/);
   await pressControl('radio', /Warm-up lane/);
@@ -92,7 +86,7 @@ it('changes the lane from its chip', async () => {
 });
 
 it('shows a failed save until a retry succeeds', async () => {
-  const { services, skater } = await renderRunningSession();
+  const { services, skater } = await renderSession([35_200]);
 
   services.databases.setFailure(() => true);
   await actAndSettle(() => skater.skateLaps([34_100]));
@@ -148,7 +142,7 @@ it('names the fallback for a finish loop that no longer exists', async () => {
 });
 
 it('keeps the screen on only during a session', async () => {
-  const { runtime, services } = await renderRunningSession();
+  const { runtime, services } = await renderSession([35_200]);
   expect(services.display.state.isKeptOn).toBe(true);
 
   await actAndSettle(runtime.recorder.stop);

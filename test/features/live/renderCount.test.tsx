@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { actAndSettle, renderApp } from '../../support/renderApp';
-import { skateSession } from '../../support/storedRides';
+import { actAndSettle } from '../../support/renderApp';
+import { renderSession } from '../../support/sessionScreens';
 
 /** A component that renders again passes new props objects to its children. */
 function captureHostProps() {
@@ -10,8 +10,7 @@ function captureHostProps() {
 }
 
 it('renders only the timer on a tick', async () => {
-  const app = await renderApp();
-  await actAndSettle(() => skateSession(app, [34_100, 35_200]));
+  const app = await renderSession([34_100, 35_200]);
   const propsBefore = captureHostProps();
 
   await actAndSettle(() => app.services.clock.advance(100));
@@ -23,8 +22,7 @@ it('renders only the timer on a tick', async () => {
 });
 
 it('does not tick in the background', async () => {
-  const app = await renderApp();
-  await actAndSettle(() => skateSession(app, []));
+  const app = await renderSession([]);
   await actAndSettle(() => app.services.appState.setForeground(false));
 
   await actAndSettle(() => app.services.clock.advance(3400));

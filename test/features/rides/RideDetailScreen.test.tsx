@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import type { HeadlessApp } from '../../../dev/launchHeadlessApp';
 import { deleteRide } from '../../../src/core/storage/rideEdits';
-import { actAndSettle, pressButton, pressControl, renderApp } from '../../support/renderApp';
+import { actAndSettle, pressButton, pressControl } from '../../support/renderApp';
 import { renderRideDetail, typeNote } from '../../support/rideScreens';
-import { readStoredRides, skateSession } from '../../support/storedRides';
+import { renderSession, stopAndSaveSession } from '../../support/sessionScreens';
+import { readStoredRides } from '../../support/storedRides';
 
 function countRideRows({ runtime }: HeadlessApp) {
   const tables = ['rides', 'passings', 'laps', 'sectionTimes', 'heartRateSamples'];
@@ -13,11 +14,9 @@ function countRideRows({ runtime }: HeadlessApp) {
 }
 
 it('summarises the valid laps after Stop', async () => {
-  const app = await renderApp();
-  await actAndSettle(() => skateSession(app, [44_000, 36_000, 3_540_000]));
+  await renderSession([44_000, 36_000, 3_540_000]);
 
-  await pressButton('Stop session');
-  await pressButton('Stop and save');
+  await stopAndSaveSession();
 
   expect(screen.getByTestId('ride-summary')).toHaveTextContent(
     [
@@ -82,10 +81,8 @@ describe('delete', () => {
   });
 
   it('clears the best of the day', async () => {
-    const app = await renderApp();
-    await actAndSettle(() => skateSession(app, [34_100]));
-    await pressButton('Stop session');
-    await pressButton('Stop and save');
+    await renderSession([34_100]);
+    await stopAndSaveSession();
 
     await pressButton('Delete ride');
     await pressButton('Delete');

@@ -9,16 +9,16 @@ import {
   pressControl,
   renderApp,
 } from '../../support/renderApp';
+import { parseLocalTimeMs } from '../../support/rideRecords';
 import { DEFAULT_RIDE_NAME, renderRidesTab } from '../../support/rideScreens';
-import { skateSession } from '../../support/storedRides';
+import { skateSession } from '../../support/skateSession';
 
-const toEpochMs = (localTime: string) => new Date(localTime).getTime();
 const getRow = (name: RegExp = DEFAULT_RIDE_NAME) => screen.getByRole('button', { name });
 
 const THREE_RIDES = [
-  { startMs: toEpochMs('2027-01-08T19:00'), fastLapMs: 35_000 },
-  { startMs: toEpochMs('2027-01-05T19:00'), fastLapMs: 34_000 },
-  { startMs: toEpochMs('2026-12-29T19:00'), fastLapMs: 36_000 },
+  { startMs: parseLocalTimeMs('2027-01-08T19:00'), fastLapMs: 35_000 },
+  { startMs: parseLocalTimeMs('2027-01-05T19:00'), fastLapMs: 34_000 },
+  { startMs: parseLocalTimeMs('2026-12-29T19:00'), fastLapMs: 36_000 },
 ];
 
 it('leads from the empty state to Live', async () => {

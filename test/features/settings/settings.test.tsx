@@ -10,7 +10,8 @@ import {
   relaunchApp,
   renderApp,
 } from '../../support/renderApp';
-import { readStoredRides, skateSession } from '../../support/storedRides';
+import { skateSession } from '../../support/skateSession';
+import { readStoredRides } from '../../support/storedRides';
 
 async function openSettings() {
   const app = await renderApp();

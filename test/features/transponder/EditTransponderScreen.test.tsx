@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import type { HeadlessAppOptions } from '../../../dev/launchHeadlessApp';
 import { actAndSettle, openTab, pressButton, renderApp } from '../../support/renderApp';
-import { getIdField, openEditor, saveId, typeId } from './transponderScreens';
+import { renderSession } from '../../support/sessionScreens';
+import { getIdField, openEditor, saveId, typeId } from '../../support/transponderScreens';
 
 async function renderEditor(options?: HeadlessAppOptions) {
   const app = await renderApp(options);
@@ -11,11 +12,7 @@ async function renderEditor(options?: HeadlessAppOptions) {
 }
 
 async function renderEditorDuringSession() {
-  const app = await renderApp();
-  await actAndSettle(async () => {
-    await app.skater.crossLoop('finish');
-    await app.skater.skateLaps([35_200]);
-  });
+  const app = await renderSession([35_200]);
   await openEditor();
   return app;
 }

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { actAndSettle, pressButton, relaunchApp } from '../../support/renderApp';
-import { getIdField, renderFreshInstall, saveId, typeId } from './transponderScreens';
+import { getIdField, renderFreshInstall, saveId, typeId } from '../../support/transponderScreens';
 
 const LENGTH_ERROR = "That's 6 characters. An ID has 7.";
 const WATCH_SETTINGS = { transponderId: 'KX20417', isFirstRunComplete: true };

@@ -7,7 +7,7 @@ import {
 } from '../../../src/core/transponder/qrScanner';
 import { CAMERA_START_TIMEOUT_MS } from '../../../src/features/transponder/hooks/useQrScanner';
 import { actAndSettle, pressButton } from '../../support/renderApp';
-import { getIdField, renderFreshInstall, typeId } from './transponderScreens';
+import { getIdField, renderFreshInstall, typeId } from '../../support/transponderScreens';
 
 const UNUSABLE_URL = 'https://example.com/support';
 const UNUSABLE_CODE_ERROR = 'This code does not contain a transponder ID.';

@@ -21,7 +21,7 @@ async function openWatchScreen(presence) {
   await pressButton(/^Watch/);
 }
 
-function receive(payload) {
+function deliverPayload(payload) {
   return actAndSettle(() => receivePayload(app, payload));
 }
 
@@ -44,7 +44,7 @@ describe('the row in Settings', () => {
 
   it('keeps the age of the last sync current', async () => {
     await openSettings('nearby');
-    await receive(encodeSettingsMessage());
+    await deliverPayload(encodeSettingsMessage());
     expect(screen.getByText('Paired · synced just now')).toBeOnTheScreen();
 
     await advanceClock(MINUTE_MS);
@@ -56,14 +56,14 @@ describe('the row in Settings', () => {
   it('says what to do about a newer watch app', async () => {
     await openSettings('nearby');
 
-    await receive('{"version":2}');
+    await deliverPayload('{"version":2}');
 
     expect(screen.getByText('Update Lapboard on this phone to sync')).toBeOnTheScreen();
   });
 
   it('drops the advice about a refused payload once the watch is gone', async () => {
     await openSettings('nearby');
-    await receive('{"version":2}');
+    await deliverPayload('{"version":2}');
 
     await actAndSettle(() => app.services.watch.setPresence('none'));
 
@@ -102,7 +102,7 @@ describe('the Watch screen', () => {
     await pressButton('Sync now');
     expect(screen.getByRole('button', { name: 'Syncing…' })).toBeBusy();
 
-    await receive(encodeSettingsMessage());
+    await deliverPayload(encodeSettingsMessage());
 
     expect(screen.getByRole('button', { name: 'Sync now' })).not.toBeBusy();
     expect(screen.getByText('Synced just now')).toBeOnTheScreen();
@@ -132,7 +132,7 @@ describe('the Watch screen', () => {
   it('says what to do about a corrupt payload', async () => {
     await openWatchScreen('nearby');
 
-    await receive('{"version":1,"ty');
+    await deliverPayload('{"version":1,"ty');
 
     expect(screen.getByText(/arrived damaged.*sync again/)).toBeOnTheScreen();
   });
@@ -141,7 +141,7 @@ describe('the Watch screen', () => {
     await openWatchScreen('nearby');
     app.services.databases.setFailure((statement) => statement === 'COMMIT');
 
-    await receive(encodeRideMessage(createWatchRide(EARLIER_MS, 2)));
+    await deliverPayload(encodeRideMessage(createWatchRide(EARLIER_MS, 2)));
 
     expect(screen.getByText(/can't save what your watch sent/)).toBeOnTheScreen();
   });
@@ -149,7 +149,9 @@ describe('the Watch screen', () => {
   it("announces the watch's edit only until the session ends", async () => {
     await openWatchScreen('nearby');
     await actAndSettle(app.runtime.recorder.start);
-    await receive(encodeSettingsMessage({ lane: { value: 'outer', editedAt: SAMPLE_START_MS } }));
+    await deliverPayload(
+      encodeSettingsMessage({ lane: { value: 'outer', editedAt: SAMPLE_START_MS } }),
+    );
     expect(screen.getByText(/applies when this session ends/)).toBeOnTheScreen();
 
     await actAndSettle(app.runtime.recorder.stop);

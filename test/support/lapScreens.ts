@@ -1,24 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import type { HeadlessApp, HeadlessAppOptions } from '../../../dev/launchHeadlessApp';
-import {
-  actAndSettle,
-  openTab,
-  pressButton,
-  pressControl,
-  renderApp,
-} from '../../support/renderApp';
+import type { HeadlessApp, HeadlessAppOptions } from '../../dev/launchHeadlessApp';
+import { openTab, pressButton, pressControl } from './renderApp';
+import { renderSession } from './sessionScreens';
 
 /** Starts a session with a finish passing, and opens the Laps tab. */
 export async function renderLapsTab(
   lapTimesMs: number[],
   options?: HeadlessAppOptions,
 ): Promise<HeadlessApp> {
-  const app = await renderApp(options);
-  await actAndSettle(async () => {
-    await app.skater.crossLoop('finish');
-    await app.skater.skateLaps(lapTimesMs);
-  });
+  const app = await renderSession(lapTimesMs, options);
   await openTab('Laps');
   return app;
 }

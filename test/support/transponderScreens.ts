@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import type { HeadlessApp, HeadlessAppOptions } from '../../../dev/launchHeadlessApp';
-import { actAndSettle, openTab, pressButton, renderApp } from '../../support/renderApp';
+import type { HeadlessApp, HeadlessAppOptions } from '../../dev/launchHeadlessApp';
+import { actAndSettle, openTab, pressButton, renderApp } from './renderApp';
 
 export function renderFreshInstall(options?: HeadlessAppOptions): Promise<HeadlessApp> {
   return renderApp({ settings: {}, ...options });
