@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { type ComponentProps, memo, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, type ListRenderItemInfo, StyleSheet } from 'react-native';
 
@@ -14,6 +14,11 @@ import { LapRow } from './LapRow';
 /** A new lap does not move the rows that are being read, unless the list is near its top. */
 const VISIBLE_CONTENT_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
 
+/** A new best lap changes every row's delta. Deferring those updates lets the new row paint first. */
+function DeferredLapRow(props: ComponentProps<typeof LapRow>) {
+  return <LapRow {...useDeferredValue(props)} />;
+}
+
 const LapItems = memo(function LapItemsView({ rideId, laps }: { rideId: string; laps: Lap[] }) {
   const openLap = useOpenLap(rideId);
   const items = useMemo(() => createLapListItems(laps), [laps]);
@@ -21,7 +26,7 @@ const LapItems = memo(function LapItemsView({ rideId, laps }: { rideId: string; 
   function renderItem({ item }: ListRenderItemInfo<LapListItem>) {
     switch (item.type) {
       case 'lap':
-        return <LapRow {...item.row} onPress={openLap} />;
+        return <DeferredLapRow {...item.row} onPress={openLap} />;
       case 'set':
         return <SetHeading intervalSet={item.intervalSet} />;
       case 'laneChange':
@@ -35,7 +40,7 @@ const LapItems = memo(function LapItemsView({ rideId, laps }: { rideId: string; 
       renderItem={renderItem}
       ListHeaderComponent={<LapTotalsCard laps={laps} />}
       initialNumToRender={16}
-      windowSize={7}
+      windowSize={3}
       maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
       contentContainerStyle={styles.content}
     />

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { actAndSettle } from '../../support/renderApp';
+import { actAndSettle, openTab } from '../../support/renderApp';
 import { renderSession } from '../../support/sessionScreens';
 
 /** A component that renders again passes new props objects to its children. */
@@ -19,6 +19,29 @@ it('renders only the timer on a tick', async () => {
     ([element, props]) => propsBefore.get(element) !== props,
   );
   expect(changed.map(([, props]) => props.testID)).toEqual(['running-time']);
+});
+
+it('does not render a new lap in the hidden Laps tab', async () => {
+  const app = await renderSession([35_200]);
+  await openTab('Laps');
+  await openTab('Live');
+
+  await actAndSettle(() => app.skater.skateLaps([34_100]));
+
+  expect(screen.getByTestId('lap-best', { includeHiddenElements: true })).toHaveTextContent(
+    /35\.20/,
+  );
+});
+
+it('shows the laps that arrived meanwhile on a return to the Laps tab', async () => {
+  const app = await renderSession([35_200]);
+  await openTab('Laps');
+  await openTab('Live');
+  await actAndSettle(() => app.skater.skateLaps([34_100]));
+
+  await openTab('Laps');
+
+  expect(screen.getByTestId('lap-best')).toHaveTextContent(/34\.10/);
 });
 
 it('does not tick in the background', async () => {

@@ -1,4 +1,3 @@
-import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 
 import { sessionRecordAtom } from '../../../atoms/sessionAtoms';
@@ -6,10 +5,11 @@ import { EmptyState } from '../../../components/EmptyState';
 import { GoToLiveButton } from '../../../components/GoToLiveButton';
 import { LapList } from '../../../components/lapList/LapList';
 import { Screen } from '../../../components/Screen';
+import { useAtomValueWhileActive } from '../../../hooks/useAtomValueWhileActive';
 
 function SessionLaps() {
   const { t } = useTranslation();
-  const record = useAtomValue(sessionRecordAtom);
+  const record = useAtomValueWhileActive(sessionRecordAtom);
   if (record) {
     return <LapList key={record.ride.id} record={record} />;
   }
