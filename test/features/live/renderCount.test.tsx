@@ -52,3 +52,13 @@ it('does not tick in the background', async () => {
 
   expect(screen.getByTestId('running-time')).toHaveTextContent('0.0');
 });
+
+it('shows a lap from the background on the return to the foreground', async () => {
+  const app = await renderSession([35_200]);
+  await actAndSettle(() => app.services.appState.setForeground(false));
+  await actAndSettle(() => app.skater.skateLaps([34_100]));
+
+  await actAndSettle(() => app.services.appState.setForeground(true));
+
+  expect(screen.getByTestId('last-lap')).toHaveTextContent(/34\.10/);
+});

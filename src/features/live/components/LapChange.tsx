@@ -1,4 +1,3 @@
-import { useAtomValue } from 'jotai';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +6,7 @@ import { AppIcon } from '../../../components/AppIcon';
 import { Figure } from '../../../components/Figure';
 import { computeDeltaMs, formatLapTime } from '../../../core/timing/format';
 import { isValidLap } from '../../../core/timing/laps';
+import { useAtomValueWhileActive } from '../../../hooks/useAtomValueWhileActive';
 import { spacing } from '../../../theme/spacing';
 
 const DIRECTIONS = {
@@ -25,7 +25,9 @@ function getDirection(deltaMs: number): keyof typeof DIRECTIONS {
 /** The last lap against the lap before it. Empty unless both are valid. */
 export function LapChange({ size }: { size: number }) {
   const { t } = useTranslation();
-  const [previousLap, lastLap] = useAtomValue(sessionLapsAtom).slice(-2).filter(isValidLap);
+  const [previousLap, lastLap] = useAtomValueWhileActive(sessionLapsAtom)
+    .slice(-2)
+    .filter(isValidLap);
   if (!previousLap || !lastLap) {
     return null;
   }

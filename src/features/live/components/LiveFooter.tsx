@@ -10,6 +10,7 @@ import { AppText } from '../../../components/AppText';
 import { Figure } from '../../../components/Figure';
 import { formatLapTime } from '../../../core/timing/format';
 import { isValidLap } from '../../../core/timing/laps';
+import { useAtomValueWhileActive } from '../../../hooks/useAtomValueWhileActive';
 import { useRuntime } from '../../../hooks/useRuntime';
 import type { Lap } from '../../../models/Lap';
 import { spacing } from '../../../theme/spacing';
@@ -64,7 +65,7 @@ export function LiveFooter() {
   const { t } = useTranslation();
   const hint = useHint();
   const isRunning = useAtomValue(isSessionRunningAtom);
-  const earlierLaps = useAtomValue(sessionLapsAtom).slice(-EARLIER_LAP_COUNT - 1, -1);
+  const earlierLaps = useAtomValueWhileActive(sessionLapsAtom).slice(-EARLIER_LAP_COUNT - 1, -1);
   const hasEarlierLaps = isRunning && hint !== 'offline' && earlierLaps.length > 0;
   return (
     <View style={styles.footer}>

@@ -6,11 +6,12 @@ import { feedStatusAtom, liveProgressAtom } from '../../../atoms/sessionAtoms';
 import { Stat } from '../../../components/Stat';
 import { formatSpeed } from '../../../core/timing/format';
 import { LIVE_SPEED_MAX_AGE_MS } from '../../../core/timing/liveProgress';
+import { useAtomValueWhileActive } from '../../../hooks/useAtomValueWhileActive';
 import { useFeedTimeValue } from '../hooks/useFeedTimeValue';
 
 export function LiveSpeed() {
   const { t } = useTranslation();
-  const speed = useAtomValue(liveProgressAtom)?.latestSpeed;
+  const speed = useAtomValueWhileActive(liveProgressAtom)?.latestSpeed;
   const isOffline = useAtomValue(feedStatusAtom) === 'offline';
   const value = useFeedTimeValue(
     useCallback(

@@ -10,6 +10,7 @@ import { CapsLabel } from '../../../components/CapsLabel';
 import { TrackMap } from '../../../components/trackMap/TrackMap';
 import { formatDelta } from '../../../core/timing/format';
 import { formatTransponderId } from '../../../core/transponder/transponderId';
+import { useAtomValueWhileActive } from '../../../hooks/useAtomValueWhileActive';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { RunningTime } from './RunningTime';
 
@@ -18,8 +19,8 @@ const TIMER_WIDTH_RATIO = 0.7;
 
 function LapCaption() {
   const { t } = useTranslation();
-  const record = useAtomValue(sessionRecordAtom);
-  const lapStartMs = useAtomValue(liveProgressAtom)?.lapStartMs ?? null;
+  const record = useAtomValueWhileActive(sessionRecordAtom);
+  const lapStartMs = useAtomValueWhileActive(liveProgressAtom)?.lapStartMs ?? null;
   const idleCaption = t(record?.ride.state === 'finished' ? 'live.stopped' : 'live.ready');
   return (
     <CapsLabel maxFontSizeMultiplier={1.2}>
@@ -32,7 +33,7 @@ function LapCaption() {
 
 function useSectionCaption(): { text: string; splitDeltaMs: number | null } {
   const { t } = useTranslation();
-  const progress = useAtomValue(liveProgressAtom);
+  const progress = useAtomValueWhileActive(liveProgressAtom);
   const status = useAtomValue(liveStatusAtom);
   const { transponderId, testMode } = useAtomValue(settingsAtom);
   if (!progress?.currentSection) {
@@ -67,9 +68,9 @@ function SectionCaption() {
 
 export function LiveTrack({ width }: { width: number }) {
   const { rink } = useRuntime();
-  const ride = useAtomValue(sessionRecordAtom)?.ride;
+  const ride = useAtomValueWhileActive(sessionRecordAtom)?.ride;
   const settings = useAtomValue(settingsAtom);
-  const currentSection = useAtomValue(liveProgressAtom)?.currentSection;
+  const currentSection = useAtomValueWhileActive(liveProgressAtom)?.currentSection;
   const isOffline = useAtomValue(liveStatusAtom) === 'offline';
   const activeRide = ride?.state === 'active' ? ride : null;
   return (

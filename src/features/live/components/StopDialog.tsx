@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { feedStatusAtom, sessionLapsAtom } from '../../../atoms/sessionAtoms';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { useAtomValueWhileActive } from '../../../hooks/useAtomValueWhileActive';
 import { useStopSession } from '../hooks/useStopSession';
 
 interface StopDialogProps {
@@ -13,7 +14,7 @@ interface StopDialogProps {
 export function StopDialog({ isVisible, onClose }: StopDialogProps) {
   const { t } = useTranslation();
   const stopSession = useStopSession();
-  const lapCount = useAtomValue(sessionLapsAtom).length;
+  const lapCount = useAtomValueWhileActive(sessionLapsAtom).length;
   const emptyKind = useAtomValue(feedStatusAtom) === 'offline' ? 'noLapsOffline' : 'noLaps';
   const kind = lapCount > 0 ? 'withLaps' : emptyKind;
   return (
