@@ -29,6 +29,7 @@ import { StopDialog } from '../components/StopDialog';
 
 /** Below this height the track and cards shrink, so that every figure shows without scrolling. */
 const COMPACT_HEIGHT = 480;
+const CARDS_HEIGHT = 236;
 const COMPACT_CARDS_HEIGHT = 190;
 const MIN_TRACK_HEIGHT = 140;
 
@@ -46,7 +47,8 @@ export function LiveScreen() {
 
   const width = body.width - 2 * spacing.base;
   const isCompact = body.height < COMPACT_HEIGHT;
-  const trackHeight = Math.max(MIN_TRACK_HEIGHT, body.height - COMPACT_CARDS_HEIGHT);
+  const cardsHeight = isCompact ? COMPACT_CARDS_HEIGHT : CARDS_HEIGHT;
+  const trackHeight = Math.max(MIN_TRACK_HEIGHT, body.height - cardsHeight);
   const trackWidth = Math.floor(Math.min(width, trackHeight * MAP_ASPECT_RATIO));
   const requestStop = () => setIsStopRequested(true);
 
