@@ -73,7 +73,7 @@ function failWritesAfter({ app }: Device, statementCount: number): void {
   app.services.databases.setFailure(() => remainingCount-- <= 0);
 }
 
-async function relaunch(device: Device): Promise<void> {
+async function relaunchDevice(device: Device): Promise<void> {
   device.app = await launchHeadlessApp({
     ...device.app.terminate(),
     prepare({ clock, timingFeed }) {
@@ -109,7 +109,7 @@ function planFaults(drawInteger: DrawInteger): SimulationEvent[] {
     ),
     ...planIntervals(failWrites, ({ app }) => app.services.databases.setFailure(null)),
     // A dying process stores nothing more, and is launched again some time later.
-    ...planIntervals(failWrites, relaunch),
+    ...planIntervals(failWrites, relaunchDevice),
     ...planIntervals(changeClock, changeClock),
     { timeMs: STOP_MS, apply: pressStop },
   ];
@@ -141,7 +141,7 @@ export async function simulateFaults(seed: number): Promise<SimulationResult> {
     await apply(device);
   }
 
-  await relaunch(device);
+  await relaunchDevice(device);
   const { recorder, rides } = device.app.runtime;
   // Has an effect when the process died before the first stop was stored.
   await recorder.stop();

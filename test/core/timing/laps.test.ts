@@ -20,13 +20,15 @@ const rideWithMissedLoops = completeRide.chain((passings) =>
   fc.subarray(passings, { minLength: 1 }),
 );
 
-function shuffle(passings) {
+function createShuffleArbitrary(passings) {
   return fc.shuffledSubarray(passings, { minLength: passings.length });
 }
 
 describe('for any ride', () => {
   it('gives the same laps in any arrival order', () => {
-    const rides = rideWithMissedLoops.chain((ride) => fc.tuple(fc.constant(ride), shuffle(ride)));
+    const rides = rideWithMissedLoops.chain((ride) =>
+      fc.tuple(fc.constant(ride), createShuffleArbitrary(ride)),
+    );
 
     fc.assert(
       fc.property(rides, ([ordered, shuffled]) => {
@@ -43,7 +45,7 @@ describe('for any ride', () => {
       }));
       const arrivals = fc
         .subarray([...ride, ...renamed])
-        .chain((extra) => shuffle([...ride, ...extra]));
+        .chain((extra) => createShuffleArbitrary([...ride, ...extra]));
       return fc.tuple(fc.constant(ride), arrivals);
     });
 
