@@ -39,6 +39,10 @@ async function setBluetoothState(page: Page, state: BluetoothState): Promise<voi
   await page.evaluate((value) => window.lapboard.fakes.strap.setBluetoothState(value), state);
 }
 
+async function denyBluetoothOnce(page: Page): Promise<void> {
+  await page.evaluate(() => window.lapboard.fakes.permissions.answers.set('bluetooth', 'denied'));
+}
+
 async function connectStrap(page: Page): Promise<void> {
   await page.evaluate(() => window.lapboard.runtime.heartRate.bluetooth.requestPermission());
   await updateSettings(page, PAIRED_STRAP_SETTINGS);
@@ -82,6 +86,15 @@ const pairingScenarios: Scenario[] = [
     name: 'strap-location-off',
     prepare: chainSteps((page) => updateStrap(page, { scanError: 'locationOff' }), openStrapScreen),
   },
+  {
+    name: 'strap-scan-failed',
+    prepare: chainSteps((page) => updateStrap(page, { scanError: 'scanFailed' }), openStrapScreen),
+  },
+  {
+    name: 'strap-unsupported',
+    prepare: chainSteps((page) => setBluetoothState(page, 'unsupported'), openStrapScreen),
+  },
+  { name: 'strap-denied-once', prepare: chainSteps(denyBluetoothOnce, openStrapScreen) },
   { name: 'strap-bluetooth-off', prepare: chainSteps(turnBluetoothOff, openStrapScreen) },
   {
     name: 'strap-denied',
